@@ -1,0 +1,1 @@
+"""Development tooling: the dev server, its fakes and sample content. Not part of a release."""

@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter()
+editor_router = APIRouter()

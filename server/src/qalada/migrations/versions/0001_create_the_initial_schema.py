@@ -1,0 +1,164 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision: str = "0001"
+down_revision: str | None = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("is_exchange_office", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("is_archived", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("organizations_pkey")),
+    )
+    op.create_table(
+        "rate_limit_events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("rate_limit_events_pkey")),
+    )
+    op.create_index(
+        op.f("rate_limit_events_key_expires_at_idx"),
+        "rate_limit_events",
+        ["key", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("sign_in_codes_pkey")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "editor", name="role", native_enum=False, length=20),
+            server_default="user",
+            nullable=False,
+        ),
+        sa.Column(
+            "language",
+            sa.Enum("ru", "kk", name="language", native_enum=False, length=20),
+            server_default="ru",
+            nullable=False,
+        ),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("is_suspended", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("users_pkey")),
+        sa.UniqueConstraint("email", name=op.f("users_email_key")),
+        sa.UniqueConstraint("push_token", name=op.f("users_push_token_key")),
+    )
+    op.create_table(
+        "news_items",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("normalized_title", sa.Text(), nullable=False),
+        sa.Column("body_md", sa.Text(), nullable=False),
+        sa.Column("cover_url", sa.Text(), nullable=True),
+        sa.Column(
+            "scope",
+            sa.Enum("city", "country", name="newsscope", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("source_label", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "archived", name="newsstatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.CheckConstraint(
+            "status <> 'published' OR published_at IS NOT NULL",
+            name=op.f("news_items_published_at_check"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("news_items_author_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("news_items_pkey")),
+    )
+    op.create_index(op.f("news_items_author_id_idx"), "news_items", ["author_id"], unique=False)
+    op.create_index(
+        op.f("news_items_status_published_at_id_idx"),
+        "news_items",
+        ["status", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("news_items_status_scope_published_at_id_idx"),
+        "news_items",
+        ["status", "scope", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("news_items_updated_at_id_idx"), "news_items", ["updated_at", "id"], unique=False
+    )
+    op.create_table(
+        "user_blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("user_blocks_blocked_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("user_blocks_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("user_blocks_pkey")),
+    )
+    op.create_index(
+        op.f("user_blocks_blocked_user_id_idx"), "user_blocks", ["blocked_user_id"], unique=False
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("user_sessions_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("user_sessions_pkey")),
+    )
+    op.create_index(op.f("user_sessions_user_id_idx"), "user_sessions", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("user_sessions_user_id_idx"), table_name="user_sessions")
+    op.drop_table("user_sessions")
+    op.drop_index(op.f("user_blocks_blocked_user_id_idx"), table_name="user_blocks")
+    op.drop_table("user_blocks")
+    op.drop_index(op.f("news_items_updated_at_id_idx"), table_name="news_items")
+    op.drop_index(op.f("news_items_status_scope_published_at_id_idx"), table_name="news_items")
+    op.drop_index(op.f("news_items_status_published_at_id_idx"), table_name="news_items")
+    op.drop_index(op.f("news_items_author_id_idx"), table_name="news_items")
+    op.drop_table("news_items")
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
+    op.drop_index(op.f("rate_limit_events_key_expires_at_idx"), table_name="rate_limit_events")
+    op.drop_table("rate_limit_events")
+    op.drop_table("organizations")

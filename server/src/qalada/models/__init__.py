@@ -1,0 +1,7 @@
+"""Table definitions. Importing the package registers all of them on `Base.metadata`."""
+
+from importlib import import_module
+from pkgutil import iter_modules
+
+for module in iter_modules(__path__):
+    import_module(f"{__name__}.{module.name}")
