@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision: str = "0001"
 down_revision: str | None = None
@@ -43,6 +44,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("email", name=op.f("sign_in_codes_pkey")),
     )
     op.create_table(
+        "streets",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("aliases", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("streets_pkey")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -65,6 +72,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("users_pkey")),
         sa.UniqueConstraint("email", name=op.f("users_email_key")),
         sa.UniqueConstraint("push_token", name=op.f("users_push_token_key")),
+    )
+    op.create_table(
+        "addresses",
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("house", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["street"], ["streets.name"], name=op.f("addresses_street_fkey")),
+        sa.PrimaryKeyConstraint("street", "house", name=op.f("addresses_pkey")),
     )
     op.create_table(
         "news_items",
@@ -116,6 +132,50 @@ def upgrade() -> None:
         op.f("news_items_updated_at_id_idx"), "news_items", ["updated_at", "id"], unique=False
     )
     op.create_table(
+        "organization_imports",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=True),
+        sa.Column("dry_run", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "running",
+                "finished",
+                "failed",
+                name="importstatus",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("total_row_count", sa.Integer(), nullable=False),
+        sa.Column("report", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["users.id"],
+            name=op.f("organization_imports_author_id_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("organization_imports_pkey")),
+    )
+    op.create_index(
+        op.f("organization_imports_author_id_idx"),
+        "organization_imports",
+        ["author_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("organization_imports_created_at_id_idx"),
+        "organization_imports",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "user_blocks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
@@ -152,12 +212,17 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_index(op.f("user_blocks_blocked_user_id_idx"), table_name="user_blocks")
     op.drop_table("user_blocks")
+    op.drop_index(op.f("organization_imports_created_at_id_idx"), table_name="organization_imports")
+    op.drop_index(op.f("organization_imports_author_id_idx"), table_name="organization_imports")
+    op.drop_table("organization_imports")
     op.drop_index(op.f("news_items_updated_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_status_scope_published_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_status_published_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_author_id_idx"), table_name="news_items")
     op.drop_table("news_items")
+    op.drop_table("addresses")
     op.drop_table("users")
+    op.drop_table("streets")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("rate_limit_events_key_expires_at_idx"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
