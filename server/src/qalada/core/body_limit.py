@@ -28,9 +28,9 @@ class BodyLimit:
 JSON_BODY_LIMIT = BodyLimit(megabytes=1)
 
 
-def allow_file_upload(request: Request, megabytes: int) -> None:
-    """Raise the limit of `request` to one file and its multipart framing. Call before reading."""
-    request.scope[SCOPE_KEY] = BodyLimit(megabytes, overhead_bytes=16 * 1024)
+def set_body_limit(request: Request, limit: BodyLimit) -> None:
+    """Replace the default limit of `request`. Call before reading its body."""
+    request.scope[SCOPE_KEY] = limit
 
 
 class BodyLimitMiddleware:
