@@ -1,19 +1,91 @@
 from datetime import datetime
+from typing import Any
+from uuid import UUID
 
+from sqlalchemy import Computed, Index, Integer, Text, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
 from qalada.models.base import Base, PrimaryKey, VersionColumn
+from qalada.models.category import CategoryIcon
+
+IS_LISTED = text("NOT is_archived")
+
+
+def create_gin_index(column: str) -> Index:
+    # Every search scans the pending list, so it is kept far below the default of 4096 kB.
+    return Index(
+        None, column, postgresql_using="gin", postgresql_with={"gin_pending_list_limit": "256"}
+    )
 
 
 class Organization(Base):
+    """Write rows through `features.organizations.storage`, which fills the derived columns."""
+
     __tablename__ = "organizations"
+    __table_args__ = (
+        Index(None, "rating", "id", postgresql_where=IS_LISTED),
+        Index(None, "normalized_name", "rating", "id", postgresql_where=IS_LISTED),
+        Index(None, "lat", "lng", postgresql_where=IS_LISTED),
+        Index(
+            "organizations_position_idx",
+            text("point(lng, mercator_y)"),
+            postgresql_using="gist",
+            postgresql_where=IS_LISTED,
+        ),
+        Index(
+            "organizations_exchange_office_idx", "id", postgresql_where=text("is_exchange_office")
+        ),
+        Index(None, "is_archived", "updated_at", "id"),
+        create_gin_index("search_vector"),
+        create_gin_index("category_path_ids"),
+        create_gin_index("tags"),
+    )
 
     id: Mapped[PrimaryKey]
+    external_id: Mapped[str | None] = mapped_column(unique=True)
     name: Mapped[str]
     address: Mapped[str]
     lat: Mapped[float]
     lng: Mapped[float]
+    category_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    tags: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    phones: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    website: Mapped[str | None]
+    hours: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
     is_exchange_office: Mapped[bool] = mapped_column(server_default="false")
     is_archived: Mapped[bool] = mapped_column(server_default="false")
     updated_at: Mapped[datetime]
     version: Mapped[VersionColumn]
+
+    # Derived from the reviews.
+    rating_sum: Mapped[int] = mapped_column(server_default="0")
+    rating_count: Mapped[int] = mapped_column(server_default="0")
+    star_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer), server_default="{0,0,0,0,0}")
+    # The sort key. It is 0 without reviews, which puts unrated organizations last.
+    rating: Mapped[float] = mapped_column(
+        Computed("rating_sum::double precision / greatest(rating_count, 1)", persisted=True)
+    )
+
+    # Derived from the columns above and the category tree, so that reads need no join.
+    normalized_name: Mapped[str] = mapped_column(server_default="")
+    # Identifies an imported row that has no `external_id`.
+    name_address_key: Mapped[str] = mapped_column(server_default="", index=True)
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="")
+    mercator_y: Mapped[float] = mapped_column(server_default="0")
+    icon: Mapped[CategoryIcon] = mapped_column(server_default=CategoryIcon.OTHER.value)
+    categories: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
+    # `category_ids` and all their ancestors.
+    category_path_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), server_default="{}")
+    # Minutes since Monday 00:00. Filters use the multirange; responses read its flattened
+    # bounds, which are much cheaper to decode.
+    open_minutes: Mapped[list[Range[int]]] = mapped_column(INT4MULTIRANGE, server_default="{}")
+    open_bounds: Mapped[list[int]] = mapped_column(ARRAY(Integer), server_default="{}")
+
+
+class VocabularyWord(Base):
+    """A word that has occurred in the search index, and so a candidate for a typo correction."""
+
+    __tablename__ = "vocabulary_words"
+
+    word: Mapped[str] = mapped_column(primary_key=True)

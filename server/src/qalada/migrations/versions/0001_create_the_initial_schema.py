@@ -10,17 +10,215 @@ down_revision: str | None = None
 
 def upgrade() -> None:
     op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("name_ru", sa.Text(), nullable=False),
+        sa.Column("name_kk", sa.Text(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "pharmacy",
+                "clinic",
+                "dentist",
+                "food",
+                "cafe",
+                "bar",
+                "exchange",
+                "bank",
+                "shop",
+                "grocery",
+                "clothes",
+                "electronics",
+                "flowers",
+                "home",
+                "car",
+                "fuel",
+                "transport",
+                "beauty",
+                "education",
+                "sport",
+                "hotel",
+                "culture",
+                "leisure",
+                "government",
+                "service",
+                "other",
+                name="categoryicon",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=True,
+        ),
+        sa.Column("needs_translation", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("organization_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.ForeignKeyConstraint(
+            ["parent_id"], ["categories.id"], name=op.f("categories_parent_id_fkey")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("categories_pkey")),
+    )
+    op.create_index(op.f("categories_parent_id_idx"), "categories", ["parent_id"], unique=False)
+    op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("category_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("phones", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("website", sa.Text(), nullable=True),
+        sa.Column(
+            "hours", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False
+        ),
         sa.Column("is_exchange_office", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("is_archived", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("rating_sum", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("rating_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "star_counts",
+            postgresql.ARRAY(sa.Integer()),
+            server_default="{0,0,0,0,0}",
+            nullable=False,
+        ),
+        sa.Column(
+            "rating",
+            sa.Double(),
+            sa.Computed("rating_sum::double precision / greatest(rating_count, 1)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("normalized_name", sa.Text(), server_default="", nullable=False),
+        sa.Column("name_address_key", sa.Text(), server_default="", nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), server_default="", nullable=False),
+        sa.Column("mercator_y", sa.Double(), server_default="0", nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "pharmacy",
+                "clinic",
+                "dentist",
+                "food",
+                "cafe",
+                "bar",
+                "exchange",
+                "bank",
+                "shop",
+                "grocery",
+                "clothes",
+                "electronics",
+                "flowers",
+                "home",
+                "car",
+                "fuel",
+                "transport",
+                "beauty",
+                "education",
+                "sport",
+                "hotel",
+                "culture",
+                "leisure",
+                "government",
+                "service",
+                "other",
+                name="categoryicon",
+                native_enum=False,
+                length=20,
+            ),
+            server_default="other",
+            nullable=False,
+        ),
+        sa.Column(
+            "categories",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
+        sa.Column(
+            "category_path_ids", postgresql.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column("open_minutes", postgresql.INT4MULTIRANGE(), server_default="{}", nullable=False),
+        sa.Column(
+            "open_bounds", postgresql.ARRAY(sa.Integer()), server_default="{}", nullable=False
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("organizations_pkey")),
+        sa.UniqueConstraint("external_id", name=op.f("organizations_external_id_key")),
+    )
+    op.create_index(
+        op.f("organizations_category_path_ids_idx"),
+        "organizations",
+        ["category_path_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+    )
+    op.create_index(
+        "organizations_exchange_office_idx",
+        "organizations",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("is_exchange_office"),
+    )
+    op.create_index(
+        op.f("organizations_is_archived_updated_at_id_idx"),
+        "organizations",
+        ["is_archived", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("organizations_lat_lng_idx"),
+        "organizations",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.create_index(
+        op.f("organizations_name_address_key_idx"),
+        "organizations",
+        ["name_address_key"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("organizations_normalized_name_rating_id_idx"),
+        "organizations",
+        ["normalized_name", "rating", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.create_index(
+        "organizations_position_idx",
+        "organizations",
+        [sa.literal_column("point(lng, mercator_y)")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.create_index(
+        op.f("organizations_rating_id_idx"),
+        "organizations",
+        ["rating", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.create_index(
+        op.f("organizations_search_vector_idx"),
+        "organizations",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+    )
+    op.create_index(
+        op.f("organizations_tags_idx"),
+        "organizations",
+        ["tags"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
     )
     op.create_table(
         "rate_limit_events",
@@ -50,6 +248,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("name", name=op.f("streets_pkey")),
     )
     op.create_table(
+        "tags",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("normalized_label", sa.Text(), nullable=False),
+        sa.Column("usage_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("tags_pkey")),
+        sa.UniqueConstraint("label", name=op.f("tags_label_key")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -74,6 +282,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("push_token", name=op.f("users_push_token_key")),
     )
     op.create_table(
+        "vocabulary_words",
+        sa.Column("word", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("word", name=op.f("vocabulary_words_pkey")),
+    )
+    op.create_table(
         "addresses",
         sa.Column("street", sa.Text(), nullable=False),
         sa.Column("house", sa.Text(), nullable=False),
@@ -81,6 +294,51 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=False),
         sa.ForeignKeyConstraint(["street"], ["streets.name"], name=op.f("addresses_street_fkey")),
         sa.PrimaryKeyConstraint("street", "house", name=op.f("addresses_pkey")),
+    )
+    op.create_table(
+        "favorites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("favorites_organization_id_fkey"),
+            ondelete="RESTRICT",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("favorites_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "organization_id", name=op.f("favorites_pkey")),
+    )
+    op.create_index(
+        op.f("favorites_organization_id_idx"), "favorites", ["organization_id"], unique=False
+    )
+    op.create_table(
+        "hidden_review_tombstones",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("hidden_review_tombstones_organization_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("hidden_review_tombstones_user_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "organization_id", name=op.f("hidden_review_tombstones_pkey")
+        ),
+    )
+    op.create_index(
+        op.f("hidden_review_tombstones_organization_id_idx"),
+        "hidden_review_tombstones",
+        ["organization_id"],
+        unique=False,
     )
     op.create_table(
         "news_items",
@@ -176,6 +434,49 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "visible", "reported", "hidden", name="reviewstatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("reviews_stars_check")),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("reviews_organization_id_fkey"),
+            ondelete="RESTRICT",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("reviews_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("reviews_pkey")),
+        sa.UniqueConstraint(
+            "user_id", "organization_id", name=op.f("reviews_user_id_organization_id_key")
+        ),
+    )
+    op.create_index(
+        op.f("reviews_organization_id_created_at_id_idx"),
+        "reviews",
+        ["organization_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("reviews_status_created_at_id_idx"),
+        "reviews",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "user_blocks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("blocked_user_id", sa.Uuid(), nullable=False),
@@ -205,13 +506,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("user_sessions_pkey")),
     )
     op.create_index(op.f("user_sessions_user_id_idx"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "review_reports",
+        sa.Column("review_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["review_id"],
+            ["reviews.id"],
+            name=op.f("review_reports_review_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("review_reports_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("review_id", "user_id", name=op.f("review_reports_pkey")),
+    )
+    op.create_index(op.f("review_reports_user_id_idx"), "review_reports", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("review_reports_user_id_idx"), table_name="review_reports")
+    op.drop_table("review_reports")
     op.drop_index(op.f("user_sessions_user_id_idx"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("user_blocks_blocked_user_id_idx"), table_name="user_blocks")
     op.drop_table("user_blocks")
+    op.drop_index(op.f("reviews_status_created_at_id_idx"), table_name="reviews")
+    op.drop_index(op.f("reviews_organization_id_created_at_id_idx"), table_name="reviews")
+    op.drop_table("reviews")
     op.drop_index(op.f("organization_imports_created_at_id_idx"), table_name="organization_imports")
     op.drop_index(op.f("organization_imports_author_id_idx"), table_name="organization_imports")
     op.drop_table("organization_imports")
@@ -220,10 +543,66 @@ def downgrade() -> None:
     op.drop_index(op.f("news_items_status_published_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_author_id_idx"), table_name="news_items")
     op.drop_table("news_items")
+    op.drop_index(
+        op.f("hidden_review_tombstones_organization_id_idx"), table_name="hidden_review_tombstones"
+    )
+    op.drop_table("hidden_review_tombstones")
+    op.drop_index(op.f("favorites_organization_id_idx"), table_name="favorites")
+    op.drop_table("favorites")
     op.drop_table("addresses")
+    op.drop_table("vocabulary_words")
     op.drop_table("users")
+    op.drop_table("tags")
     op.drop_table("streets")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("rate_limit_events_key_expires_at_idx"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
+    op.drop_index(
+        op.f("organizations_tags_idx"),
+        table_name="organizations",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+    )
+    op.drop_index(
+        op.f("organizations_search_vector_idx"),
+        table_name="organizations",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+    )
+    op.drop_index(
+        op.f("organizations_rating_id_idx"),
+        table_name="organizations",
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.drop_index(
+        "organizations_position_idx",
+        table_name="organizations",
+        postgresql_using="gist",
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.drop_index(
+        op.f("organizations_normalized_name_rating_id_idx"),
+        table_name="organizations",
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.drop_index(op.f("organizations_name_address_key_idx"), table_name="organizations")
+    op.drop_index(
+        op.f("organizations_lat_lng_idx"),
+        table_name="organizations",
+        postgresql_where=sa.text("NOT is_archived"),
+    )
+    op.drop_index(op.f("organizations_is_archived_updated_at_id_idx"), table_name="organizations")
+    op.drop_index(
+        "organizations_exchange_office_idx",
+        table_name="organizations",
+        postgresql_where=sa.text("is_exchange_office"),
+    )
+    op.drop_index(
+        op.f("organizations_category_path_ids_idx"),
+        table_name="organizations",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+    )
     op.drop_table("organizations")
+    op.drop_index(op.f("categories_parent_id_idx"), table_name="categories")
+    op.drop_table("categories")
