@@ -46,7 +46,7 @@ async def list_editor_news(
         return await editing.list_news(connection, runtime, query)
 
 
-@editor_router.post("", status_code=201)
+@editor_router.post("", status_code=201, tags=["summary"])
 async def create_article(
     body: NewsCreate, editor: CurrentEditor, runtime: CurrentRuntime
 ) -> EditorNewsArticle:
@@ -60,13 +60,13 @@ async def get_editor_article(id: UUID, runtime: CurrentRuntime) -> EditorNewsArt
         return await editing.get_article(connection, runtime, id)
 
 
-@editor_router.put("/{id}")
+@editor_router.put("/{id}", tags=["summary"])
 async def update_article(id: UUID, body: NewsUpdate, runtime: CurrentRuntime) -> EditorNewsArticle:
     async with runtime.database.begin() as connection:
         return await editing.update_article(connection, runtime, id, body)
 
 
-@editor_router.delete("/{id}", status_code=204)
+@editor_router.delete("/{id}", status_code=204, tags=["summary"])
 async def delete_article(id: UUID, runtime: CurrentRuntime) -> None:
     async with runtime.database.begin() as connection:
         await editing.delete_article(connection, id)

@@ -4,11 +4,12 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, tuple_
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.pagination import TIME_AND_ID, Page, create_page, decode_cursor
+from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.pagination import Page, create_page
 from qalada.features.covers.rules import resolve_cover_urls
 from qalada.features.news.rules import is_public
 from qalada.features.news.schemas import NewsArticle, NewsQuery, NewsSummary
@@ -32,33 +33,18 @@ ARTICLE_STATEMENT = select(*SUMMARY_COLUMNS, NewsItem.body_md).where(
 # Building a statement costs about as much as running it, so each shape is built once.
 @cache
 def build_list_statement(*, has_scope: bool, has_cursor: bool) -> Select[*tuple[Any, ...]]:
-    statement = (
-        select(*SUMMARY_COLUMNS)
-        .where(NewsItem.status == NewsStatus.PUBLISHED, NewsItem.published_at <= bindparam("now"))
-        .order_by(NewsItem.published_at.desc(), NewsItem.id.desc())
-        .limit(bindparam("row_limit"))
+    statement = select(*SUMMARY_COLUMNS).where(
+        NewsItem.status == NewsStatus.PUBLISHED, NewsItem.published_at <= bindparam("now")
     )
     if has_scope:
         statement = statement.where(NewsItem.scope == bindparam("scope"))
-    if has_cursor:
-        statement = statement.where(
-            tuple_(NewsItem.published_at, NewsItem.id)
-            < tuple_(bindparam("cursor_time"), bindparam("cursor_id"))
-        )
-    return statement
+    return apply_keyset(statement, NewsItem.published_at, has_cursor=has_cursor)
 
 
 async def list_news(
     connection: AsyncConnection, runtime: Runtime, query: NewsQuery
 ) -> Page[NewsSummary]:
-    parameters: dict[str, object] = {
-        "now": runtime.now,
-        "scope": query.scope,
-        "row_limit": query.row_limit,
-    }
-    if query.cursor:
-        cursor_time, cursor_id = decode_cursor(query.cursor, TIME_AND_ID)
-        parameters |= {"cursor_time": cursor_time, "cursor_id": cursor_id}
+    parameters = build_keyset_parameters(query) | {"now": runtime.now, "scope": query.scope}
     statement = build_list_statement(has_scope=bool(query.scope), has_cursor=bool(query.cursor))
     result = await connection.execute(statement, parameters)
     items = [

@@ -296,6 +296,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("street", "house", name=op.f("addresses_pkey")),
     )
     op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("normalized_title", sa.Text(), nullable=False),
+        sa.Column("description_md", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "cinema",
+                "theatre",
+                "exhibition",
+                "gathering",
+                "contest",
+                "sport",
+                "other",
+                name="eventcategory",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("effective_ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("venue_text", sa.Text(), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("price_text", sa.Text(), nullable=True),
+        sa.Column("cover_url", sa.Text(), nullable=True),
+        sa.Column("ticket_url", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "cancelled", name="eventstatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("events_position_check")),
+        sa.CheckConstraint("ends_at > starts_at", name=op.f("events_ends_at_check")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("events_author_id_fkey"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("events_organization_id_fkey"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("events_pkey")),
+    )
+    op.create_index(op.f("events_author_id_idx"), "events", ["author_id"], unique=False)
+    op.create_index(
+        op.f("events_effective_ends_at_idx"), "events", ["effective_ends_at"], unique=False
+    )
+    op.create_index(op.f("events_organization_id_idx"), "events", ["organization_id"], unique=False)
+    op.create_index(op.f("events_starts_at_id_idx"), "events", ["starts_at", "id"], unique=False)
+    op.create_index(op.f("events_updated_at_id_idx"), "events", ["updated_at", "id"], unique=False)
+    op.create_table(
         "favorites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("organization_id", sa.Uuid(), nullable=False),
@@ -338,6 +400,64 @@ def upgrade() -> None:
         op.f("hidden_review_tombstones_organization_id_idx"),
         "hidden_review_tombstones",
         ["organization_id"],
+        unique=False,
+    )
+    op.create_table(
+        "media_items",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("photo", "video", name="mediatype", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("file_id", sa.Text(), nullable=True),
+        sa.Column("thumb_id", sa.Text(), nullable=True),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("original_id", sa.Text(), nullable=True),
+        sa.Column("conversion_attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="mediastatus", native_enum=False, length=20
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status <> 'approved' OR file_id IS NOT NULL",
+            name=op.f("media_items_approved_file_check"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("media_items_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("media_items_pkey")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("media_items_user_id_idempotency_key_key")
+        ),
+    )
+    op.create_index(
+        op.f("media_items_created_at_idx"),
+        "media_items",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("original_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("media_items_status_created_at_id_idx"),
+        "media_items",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("media_items_user_id_created_at_id_idx"),
+        "media_items",
+        ["user_id", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -507,6 +627,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("user_sessions_user_id_idx"), "user_sessions", ["user_id"], unique=False)
     op.create_table(
+        "media_reports",
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["media_id"],
+            ["media_items.id"],
+            name=op.f("media_reports_media_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("media_reports_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("media_id", "user_id", name=op.f("media_reports_pkey")),
+    )
+    op.create_index(op.f("media_reports_user_id_idx"), "media_reports", ["user_id"], unique=False)
+    op.create_table(
         "review_reports",
         sa.Column("review_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -528,6 +665,8 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("review_reports_user_id_idx"), table_name="review_reports")
     op.drop_table("review_reports")
+    op.drop_index(op.f("media_reports_user_id_idx"), table_name="media_reports")
+    op.drop_table("media_reports")
     op.drop_index(op.f("user_sessions_user_id_idx"), table_name="user_sessions")
     op.drop_table("user_sessions")
     op.drop_index(op.f("user_blocks_blocked_user_id_idx"), table_name="user_blocks")
@@ -543,12 +682,26 @@ def downgrade() -> None:
     op.drop_index(op.f("news_items_status_published_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_author_id_idx"), table_name="news_items")
     op.drop_table("news_items")
+    op.drop_index(op.f("media_items_user_id_created_at_id_idx"), table_name="media_items")
+    op.drop_index(op.f("media_items_status_created_at_id_idx"), table_name="media_items")
+    op.drop_index(
+        op.f("media_items_created_at_idx"),
+        table_name="media_items",
+        postgresql_where=sa.text("original_id IS NOT NULL"),
+    )
+    op.drop_table("media_items")
     op.drop_index(
         op.f("hidden_review_tombstones_organization_id_idx"), table_name="hidden_review_tombstones"
     )
     op.drop_table("hidden_review_tombstones")
     op.drop_index(op.f("favorites_organization_id_idx"), table_name="favorites")
     op.drop_table("favorites")
+    op.drop_index(op.f("events_updated_at_id_idx"), table_name="events")
+    op.drop_index(op.f("events_starts_at_id_idx"), table_name="events")
+    op.drop_index(op.f("events_organization_id_idx"), table_name="events")
+    op.drop_index(op.f("events_effective_ends_at_idx"), table_name="events")
+    op.drop_index(op.f("events_author_id_idx"), table_name="events")
+    op.drop_table("events")
     op.drop_table("addresses")
     op.drop_table("vocabulary_words")
     op.drop_table("users")
