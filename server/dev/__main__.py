@@ -23,6 +23,7 @@ from dev.database import create_temporary_database, prepare_database
 from dev.fakes import Fakes
 from dev.fakes.clock import AdjustableClock
 from dev.faults import FaultMiddleware, FaultSwitch
+from dev.rates import load_official_rates, load_quote_history
 from dev.samples import load_sample_content
 from dev.settings import DATABASE_URL, create_dev_settings
 from qalada.cli.support import exit_with_error
@@ -66,6 +67,8 @@ async def serve_dev_app(
 
     await create_editor_account(environment.runtime)
     if not empty:
+        await load_quote_history(environment.runtime, fakes)
+        await load_official_rates(environment.runtime, fakes)
         await load_sample_content(environment.runtime)
 
     stop_requested = asyncio.Event()

@@ -7,17 +7,23 @@ from typing import Annotated
 
 from fastapi import APIRouter, Body
 from fastapi.responses import FileResponse
+from pydantic import Field
 
+from dev import rates
 from dev.database import delete_all_rows
 from dev.fakes import Fakes
 from dev.fakes.clock import AdjustableClock
+from dev.fakes.expo_push import JsonObject
 from dev.faults import FaultMode, FaultSwitch
 from dev.settings import EDITOR_EMAIL
+from qalada.core.decimals import DecimalString
 from qalada.core.language import Language
+from qalada.core.schemas import RequestModel
 from qalada.features.accounts.service import set_role
 from qalada.features.auth.schemas import Session
 from qalada.features.auth.service import open_session
 from qalada.integrations.smtp import Email
+from qalada.models.quote import QuoteSymbol
 from qalada.models.user import Role
 from qalada.runtime import Runtime
 
@@ -28,6 +34,12 @@ class DevEnvironment:
     fakes: Fakes
     clock: AdjustableClock
     fault_switch: FaultSwitch
+
+
+class QuoteStep(RequestModel):
+    symbol: QuoteSymbol
+    value: DecimalString = Field(gt=0)
+    minutes_ago: float = Field(default=0, ge=0, le=30 * 24 * 60)
 
 
 async def create_editor_account(runtime: Runtime) -> None:
@@ -45,6 +57,19 @@ def create_control_router(environment: DevEnvironment) -> APIRouter:
     @router.get("/emails")
     async def list_emails() -> list[Email]:
         return environment.fakes.mailer.emails[::-1]
+
+    @router.get("/pushes")
+    async def list_pushes() -> list[JsonObject]:
+        return environment.fakes.expo_push.messages[::-1]
+
+    @router.post("/quotes")
+    async def step_quote(step: QuoteStep) -> None:
+        age = timedelta(minutes=step.minutes_ago)
+        await rates.step_quote(environment.runtime, environment.fakes, step.symbol, step.value, age)
+
+    @router.post("/official-rates")
+    async def load_official_rates() -> None:
+        await rates.load_official_rates(environment.runtime, environment.fakes)
 
     @router.get("/fault")
     async def get_fault() -> FaultSwitch:

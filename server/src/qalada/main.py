@@ -28,6 +28,7 @@ from qalada.features.favorites import router as favorites
 from qalada.features.geocoding import router as geocoding
 from qalada.features.imports import router as imports
 from qalada.features.live import router as live
+from qalada.features.live.service import Broadcaster
 from qalada.features.media import router as media
 from qalada.features.news import router as news
 from qalada.features.office_rates import router as office_rates
@@ -87,10 +88,12 @@ def create_app(
     settings: Settings, integrations: Integrations, clock: Clock = get_system_time
 ) -> FastAPI:
     runtime = Runtime(settings, integrations, Database(settings.database_url), clock)
+    broadcaster = Broadcaster(runtime.database)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with broadcaster.run_listener():
+            yield
         await runtime.database.aclose()
 
     app = FastAPI(
@@ -103,6 +106,7 @@ def create_app(
         docs=None,
     )
     app.state.runtime = runtime
+    app.state.broadcaster = broadcaster
     register_error_handlers(app)
     add_middleware(app, settings)
     for router in ROUTERS:
