@@ -4,7 +4,19 @@ Parameters: `symbols`; `window`, the period of the change; `duration` and `inter
 period of the chart and the number of intervals between its points.
 """
 
-from sqlalchemy import ARRAY, Integer, Interval, Text, bindparam, func, select, true, union_all
+from sqlalchemy import (
+    ARRAY,
+    Double,
+    Integer,
+    Interval,
+    Text,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+    union_all,
+)
 
 from qalada.models.quote import QuoteSample
 
@@ -38,9 +50,8 @@ is_in_range = QuoteSample.at >= latest.c.at - bindparam("duration", type_=Interv
 earliest = samples.where(is_in_range).order_by(QuoteSample.at).limit(1).lateral("earliest")
 interval_count = bindparam("interval_count", type_=Integer)
 steps = func.generate_series(0, interval_count).table_valued("number").render_derived()
-step_time = earliest.c.at + (latest.c.at - earliest.c.at).op("*")(steps.c.number).op("/")(
-    interval_count
-)
+step_fraction = cast(steps.c.number, Double) / interval_count
+step_time = earliest.c.at + (latest.c.at - earliest.c.at) * step_fraction
 step_sample = (
     samples.where(QuoteSample.at <= step_time)
     .order_by(QuoteSample.at.desc())

@@ -60,6 +60,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("categories_parent_id_idx"), "categories", ["parent_id"], unique=False)
     op.create_table(
+        "official_rates",
+        sa.Column("rate_date", sa.Date(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("rate_kzt", sa.Numeric(), nullable=False),
+        sa.Column("quant", sa.Integer(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "rate_kzt > 0 AND quant > 0", name=op.f("official_rates_positive_check")
+        ),
+        sa.PrimaryKeyConstraint("rate_date", "currency", name=op.f("official_rates_pkey")),
+    )
+    op.create_table(
         "organizations",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
@@ -219,6 +231,35 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_with={"gin_pending_list_limit": "256"},
+    )
+    op.create_table(
+        "push_tickets",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("push_tickets_pkey")),
+    )
+    op.create_index(op.f("push_tickets_sent_at_idx"), "push_tickets", ["sent_at"], unique=False)
+    op.create_table(
+        "quote_samples",
+        sa.Column(
+            "symbol",
+            sa.Enum(
+                "USDKZT",
+                "EURKZT",
+                "RUBKZT",
+                "BRENT",
+                "XAU",
+                name="quotesymbol",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("value", sa.Numeric(), nullable=False),
+        sa.CheckConstraint("value > 0", name=op.f("quote_samples_value_check")),
+        sa.PrimaryKeyConstraint("symbol", "at", name=op.f("quote_samples_pkey")),
     )
     op.create_table(
         "rate_limit_events",
@@ -510,6 +551,46 @@ def upgrade() -> None:
         op.f("news_items_updated_at_id_idx"), "news_items", ["updated_at", "id"], unique=False
     )
     op.create_table(
+        "office_rates",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("organization_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "currency",
+            sa.Enum("USD", "EUR", "RUB", name="officecurrency", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("buy", sa.Numeric(), nullable=False),
+        sa.Column("sell", sa.Numeric(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("entered_by", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("0 < buy AND buy <= sell", name=op.f("office_rates_spread_check")),
+        sa.ForeignKeyConstraint(
+            ["entered_by"],
+            ["users.id"],
+            name=op.f("office_rates_entered_by_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["organization_id"],
+            ["organizations.id"],
+            name=op.f("office_rates_organization_id_fkey"),
+            ondelete="RESTRICT",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("office_rates_pkey")),
+        sa.UniqueConstraint(
+            "organization_id", "currency", name=op.f("office_rates_organization_id_currency_key")
+        ),
+    )
+    op.create_index(
+        op.f("office_rates_currency_updated_at_idx"),
+        "office_rates",
+        ["currency", "updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("office_rates_entered_by_idx"), "office_rates", ["entered_by"], unique=False
+    )
+    op.create_table(
         "organization_imports",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("file_name", sa.Text(), nullable=False),
@@ -551,6 +632,49 @@ def upgrade() -> None:
         op.f("organization_imports_created_at_id_idx"),
         "organization_imports",
         ["created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "rate_alerts",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "symbol",
+            sa.Enum(
+                "USDKZT",
+                "EURKZT",
+                "RUBKZT",
+                "BRENT",
+                "XAU",
+                name="quotesymbol",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("threshold_pct", sa.Numeric(precision=4, scale=2), nullable=False),
+        sa.Column(
+            "window",
+            sa.Enum("1h", "24h", name="alertwindow", native_enum=False, length=20),
+            nullable=False,
+        ),
+        sa.Column("enabled", sa.Boolean(), nullable=False),
+        sa.Column("last_fired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "threshold_pct BETWEEN 0.5 AND 20", name=op.f("rate_alerts_threshold_pct_check")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("rate_alerts_user_id_fkey"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("rate_alerts_pkey")),
+        sa.UniqueConstraint(
+            "user_id", "symbol", "window", name=op.f("rate_alerts_user_id_symbol_window_key")
+        ),
+    )
+    op.create_index(
+        op.f("rate_alerts_symbol_window_threshold_pct_idx"),
+        "rate_alerts",
+        ["symbol", "window", "threshold_pct"],
         unique=False,
     )
     op.create_table(
@@ -644,6 +768,46 @@ def upgrade() -> None:
     )
     op.create_index(op.f("media_reports_user_id_idx"), "media_reports", ["user_id"], unique=False)
     op.create_table(
+        "pending_pushes",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "symbol",
+            sa.Enum(
+                "USDKZT",
+                "EURKZT",
+                "RUBKZT",
+                "BRENT",
+                "XAU",
+                name="quotesymbol",
+                native_enum=False,
+                length=20,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["rate_alerts.id"],
+            name=op.f("pending_pushes_alert_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pending_pushes_pkey")),
+    )
+    op.create_index(
+        op.f("pending_pushes_alert_id_idx"), "pending_pushes", ["alert_id"], unique=False
+    )
+    op.create_index(
+        op.f("pending_pushes_next_attempt_at_idx"),
+        "pending_pushes",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
         "review_reports",
         sa.Column("review_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -665,6 +829,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("review_reports_user_id_idx"), table_name="review_reports")
     op.drop_table("review_reports")
+    op.drop_index(op.f("pending_pushes_next_attempt_at_idx"), table_name="pending_pushes")
+    op.drop_index(op.f("pending_pushes_alert_id_idx"), table_name="pending_pushes")
+    op.drop_table("pending_pushes")
     op.drop_index(op.f("media_reports_user_id_idx"), table_name="media_reports")
     op.drop_table("media_reports")
     op.drop_index(op.f("user_sessions_user_id_idx"), table_name="user_sessions")
@@ -674,9 +841,14 @@ def downgrade() -> None:
     op.drop_index(op.f("reviews_status_created_at_id_idx"), table_name="reviews")
     op.drop_index(op.f("reviews_organization_id_created_at_id_idx"), table_name="reviews")
     op.drop_table("reviews")
+    op.drop_index(op.f("rate_alerts_symbol_window_threshold_pct_idx"), table_name="rate_alerts")
+    op.drop_table("rate_alerts")
     op.drop_index(op.f("organization_imports_created_at_id_idx"), table_name="organization_imports")
     op.drop_index(op.f("organization_imports_author_id_idx"), table_name="organization_imports")
     op.drop_table("organization_imports")
+    op.drop_index(op.f("office_rates_entered_by_idx"), table_name="office_rates")
+    op.drop_index(op.f("office_rates_currency_updated_at_idx"), table_name="office_rates")
+    op.drop_table("office_rates")
     op.drop_index(op.f("news_items_updated_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_status_scope_published_at_id_idx"), table_name="news_items")
     op.drop_index(op.f("news_items_status_published_at_id_idx"), table_name="news_items")
@@ -710,6 +882,9 @@ def downgrade() -> None:
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("rate_limit_events_key_expires_at_idx"), table_name="rate_limit_events")
     op.drop_table("rate_limit_events")
+    op.drop_table("quote_samples")
+    op.drop_index(op.f("push_tickets_sent_at_idx"), table_name="push_tickets")
+    op.drop_table("push_tickets")
     op.drop_index(
         op.f("organizations_tags_idx"),
         table_name="organizations",
@@ -757,5 +932,6 @@ def downgrade() -> None:
         postgresql_with={"gin_pending_list_limit": "256"},
     )
     op.drop_table("organizations")
+    op.drop_table("official_rates")
     op.drop_index(op.f("categories_parent_id_idx"), table_name="categories")
     op.drop_table("categories")
