@@ -51,7 +51,7 @@ earliest = samples.where(is_in_range).order_by(QuoteSample.at).limit(1).lateral(
 interval_count = bindparam("interval_count", type_=Integer)
 steps = func.generate_series(0, interval_count).table_valued("number").render_derived()
 step_fraction = cast(steps.c.number, Double) / interval_count
-step_time = earliest.c.at + (latest.c.at - earliest.c.at) * step_fraction
+step_time = earliest.c.at + func.interval_mul(latest.c.at - earliest.c.at, step_fraction)
 step_sample = (
     samples.where(QuoteSample.at <= step_time)
     .order_by(QuoteSample.at.desc())
