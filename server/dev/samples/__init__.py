@@ -3,17 +3,34 @@
 from sqlalchemy import exists, or_, select
 
 from dev.samples.accounts import load_accounts
-from dev.samples.news import load_news
-from dev.settings import EDITOR_EMAIL
+from dev.samples.context import SampleContext
+from dev.samples.directory import load_addresses, load_organizations
+from dev.samples.media import load_media
+from dev.samples.publications import load_covers, load_events, load_news
+from qalada.models.category import Category
+from qalada.models.event import Event
+from qalada.models.media import MediaItem
 from qalada.models.news import NewsItem
 from qalada.models.organization import Organization
 from qalada.runtime import Runtime
 
+CONTENT_MODELS = (NewsItem, Event, MediaItem, Organization, Category)
+HAS_CONTENT = select(or_(*(exists().select_from(model) for model in CONTENT_MODELS)))
+
 
 async def load_sample_content(runtime: Runtime) -> None:
-    """Load the samples in one transaction, unless the database already has content."""
+    """Load the samples unless the database already has content."""
     async with runtime.database.begin() as connection:
-        if await connection.scalar(select(or_(exists(NewsItem.id), exists(Organization.id)))):
+        if await connection.scalar(HAS_CONTENT):
             return
-        accounts = await load_accounts(connection, runtime)
-        await load_news(connection, runtime, accounts[EDITOR_EMAIL].id)
+        context = SampleContext(
+            runtime=runtime,
+            accounts=await load_accounts(connection, runtime),
+            organization_ids=await load_organizations(connection, runtime),
+            cover_urls=await load_covers(runtime),
+        )
+        await load_addresses(connection)
+        await load_news(connection, context)
+        await load_events(connection, context)
+    # Each upload opens its own transaction, which needs the accounts to be committed.
+    await load_media(context)

@@ -16,3 +16,7 @@ def read_toml_items(name: str) -> list[dict[str, Any]]:
 def read_csv_rows(name: str) -> list[dict[str, str]]:
     with (DATA_DIRECTORY / f"{name}.csv").open(encoding="utf-8", newline="") as file:
         return list(csv.DictReader(file))
+
+
+def split_cell(cell: str) -> list[str]:
+    return cell.split(";") if cell else []
