@@ -1,5 +1,6 @@
 """Chooses a position on each matched street and ranks the results."""
 
+import math
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
@@ -12,7 +13,8 @@ from qalada.features.geocoding.streets import StreetMatch
 EXACT_HOUSE_BONUS = 0.15
 SAME_BASE_NUMBER_BONUS = 0.1
 # Among streets of one name, people mean the long one more often.
-STREET_LENGTH_BONUS = 0.00001
+STREET_LENGTH_BONUS = 0.02
+MIN_CERTAIN_LEAD = 0.1
 BASE_NUMBER = re.compile(r"\d{1,9}")
 
 
@@ -55,9 +57,18 @@ def rank_locations(
     return sorted(locations, key=lambda location: -location.score)
 
 
+def is_certain(locations: Sequence[Location]) -> bool:
+    """Return whether the first of the ranked `locations` is exact and has no close competitor."""
+    best, *others = locations
+    return best.is_exact and not any(
+        other.precision is Precision.HOUSE and best.score - other.score < MIN_CERTAIN_LEAD
+        for other in others
+    )
+
+
 def locate_match(match: StreetMatch, houses: Sequence[House]) -> Location:
     """Return the house that `match` names, else the street at the house with the closest number."""
-    score = match.score + STREET_LENGTH_BONUS * len(houses)
+    score = match.score + STREET_LENGTH_BONUS * math.log(len(houses))
     if match.house_number is None:
         house = sorted(houses, key=lambda house: house.base_number)[len(houses) // 2]
     else:

@@ -5,6 +5,8 @@ from pydantic import Field
 from qalada.core.pagination import Page
 from qalada.core.schemas import RequestModel, ResponseModel
 
+MAX_ADDRESS_LENGTH = 500
+
 
 class Precision(StrEnum):
     HOUSE = "house"
@@ -12,7 +14,7 @@ class Precision(StrEnum):
 
 
 class GeocodeQuery(RequestModel):
-    address: str = Field(max_length=500)
+    address: str = Field(max_length=MAX_ADDRESS_LENGTH)
 
 
 class GeocodeCandidate(ResponseModel):

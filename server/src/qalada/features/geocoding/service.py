@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.features.geocoding.parsing import parse_address
 from qalada.features.geocoding.rules import House, Location, rank_locations
-from qalada.features.geocoding.schemas import GeocodeCandidate, GeocodeResults
+from qalada.features.geocoding.schemas import MAX_ADDRESS_LENGTH, GeocodeCandidate, GeocodeResults
 from qalada.features.geocoding.streets import StreetIndex, build_street_index
 from qalada.models.address import Address, Street
 
@@ -68,7 +68,7 @@ class Geocoder:
 
     async def find_locations(self, connection: AsyncConnection, address: str) -> list[Location]:
         """Return the locations that `address` may refer to, best first."""
-        matches = self.street_index.find_matches(parse_address(address))
+        matches = self.street_index.find_matches(parse_address(address[:MAX_ADDRESS_LENGTH]))
         for match in matches:
             if match.street not in self.houses_by_street:
                 rows = await connection.execute(

@@ -5,11 +5,12 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 
-from rapidfuzz import fuzz, process
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
 
 from qalada.features.geocoding.parsing import Token, TokenKind, parse_address
 
-MIN_SIMILARITY = 0.76
+MIN_SIMILARITY = 0.74
 MIN_FUZZY_WORD_LENGTH = 4
 MAX_MATCH_COUNT = 8
 
@@ -77,8 +78,8 @@ class StreetIndex:
             for head_word, _score, _index in process.extract(
                 token.text,
                 self.head_words,
-                scorer=fuzz.ratio,
-                score_cutoff=MIN_SIMILARITY * 100,
+                scorer=OSA.normalized_similarity,
+                score_cutoff=MIN_SIMILARITY,
                 limit=None,
             )
         }
@@ -94,7 +95,7 @@ def compute_similarity(word: str, token: Token) -> float:
         return 1
     if not word.isalpha() or min(len(word), len(token.text)) < MIN_FUZZY_WORD_LENGTH:
         return 0
-    return fuzz.ratio(word, token.text, score_cutoff=MIN_SIMILARITY * 100) / 100
+    return OSA.normalized_similarity(word, token.text, score_cutoff=MIN_SIMILARITY)
 
 
 def match_street_name(name: StreetName, tokens: list[Token]) -> StreetMatch | None:
