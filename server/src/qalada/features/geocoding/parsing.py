@@ -84,7 +84,7 @@ def parse_words(words: list[str]) -> list[Token]:
         if word in STREET_TYPES
         else Token(TokenKind.WORD, normalize_name_word(word))
         for word in words
-        if word not in HOUSE_WORDS
+        if word not in HOUSE_WORDS and word not in UNIT_WORDS
     ]
 
 

@@ -10,13 +10,13 @@ from rapidfuzz.distance import OSA
 
 from qalada.features.geocoding.parsing import Token, TokenKind, parse_address
 
-MIN_SIMILARITY = 0.74
-MIN_FUZZY_WORD_LENGTH = 4
+MIN_SIMILARITY = 0.75
+MIN_FUZZY_WORD_LENGTH = 5
 MAX_MATCH_COUNT = 8
 
 EXTRA_WORD_BONUS = 0.3
 MISSING_WORD_PENALTY = 0.05
-STREET_TYPE_BONUS = 0.05
+STREET_TYPE_BONUS = 0.1
 HOUSE_NUMBER_BONUS = 0.3
 DISSIMILARITY_PENALTY = 2
 
@@ -126,7 +126,14 @@ def match_street_name(name: StreetName, tokens: list[Token]) -> StreetMatch | No
         + STREET_TYPE_BONUS * any(token.text in name.street_types for token in neighbors)
         + HOUSE_NUMBER_BONUS * is_adjacent
     )
-    return StreetMatch(name.street, score, house_number, head_similarity == 1 and is_adjacent)
+    # `Ильяса Омарова` also matches `Жакупа Омарова`, which is another street.
+    has_other_first_name = (
+        len(similarity_by_index) < len(name.words)
+        and first_index > 0
+        and tokens[first_index - 1].kind is TokenKind.WORD
+    )
+    is_exact = head_similarity == 1 and is_adjacent and not has_other_first_name
+    return StreetMatch(name.street, score, house_number, is_exact)
 
 
 def is_numbered_street(name: StreetName, tokens: list[Token], matched: dict[int, float]) -> bool:

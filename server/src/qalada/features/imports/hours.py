@@ -3,7 +3,7 @@
 import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from datetime import UTC, datetime
+from datetime import datetime
 from functools import lru_cache
 from itertools import groupby
 
@@ -15,7 +15,7 @@ from qalada.features.organizations.hours import MINUTES_PER_DAY, OpeningInterval
 MAX_TEXT_LENGTH = 2000
 DAY_NAMES = list(DAY_PATTERNS)
 # Monday to Sunday.
-SAMPLE_WEEK = [datetime(2024, 1, 1 + day, 12, tzinfo=UTC) for day in range(7)]
+SAMPLE_WEEK = [datetime.fromisocalendar(2024, 1, weekday) for weekday in range(1, 8)]
 
 # A rule as the library prints it, without the selectors that a weekly schedule cannot hold.
 WEEKLY_RULE = re.compile(
@@ -62,7 +62,7 @@ def parse_expression(text: str | None) -> OpeningHours | None:
 
 def select_days(selector: str) -> list[int]:
     expression = OpeningHours(selector)
-    return [day for day, noon in enumerate(SAMPLE_WEEK) if expression.is_open(noon)]
+    return [day for day, midnight in enumerate(SAMPLE_WEEK) if expression.is_open(midnight)]
 
 
 def parse_spans(times: str) -> list[Span]:
