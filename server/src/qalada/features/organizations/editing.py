@@ -55,7 +55,7 @@ async def list_organizations(
     week_time = get_week_time(runtime)
     items = [
         EditorOrganizationSummary.model_validate(add_computed_fields(row, week_time))
-        for row in result.mappings()
+        for row in result
     ]
     return create_page(items, query, lambda item: (item.updated_at, item.id))
 
@@ -68,7 +68,7 @@ async def get_organization(
             Organization.id == organization_id
         )
     )
-    row = result.mappings().one_or_none()
+    row = result.one_or_none()
     if row is None:
         raise NotFoundError
     return EditorOrganization.model_validate(add_computed_fields(row, get_week_time(runtime)))

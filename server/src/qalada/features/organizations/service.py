@@ -1,10 +1,9 @@
 """Organizations as readers see them."""
 
-from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, literal_column, select
+from sqlalchemy import Row, bindparam, exists, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
@@ -53,13 +52,12 @@ def get_week_time(runtime: Runtime) -> WeekTime:
     return WeekTime(runtime.now, runtime.settings.city_timezone)
 
 
-def add_computed_fields(row: Mapping[Any, Any], week_time: WeekTime) -> dict[str, Any]:
+def add_computed_fields(row: Row[*tuple[Any, ...]], week_time: WeekTime) -> dict[str, Any]:
     """Return `row`, which holds the `SUMMARY_COLUMNS`, with its average and open status."""
-    return {
-        **row,
-        "rating_average": format_rating_average(row["rating_sum"], row["rating_count"]),
-        "open_status": week_time.get_open_status(row["open_bounds"]),
-    }
+    fields = row._asdict()
+    fields["rating_average"] = format_rating_average(fields["rating_sum"], fields["rating_count"])
+    fields["open_status"] = week_time.get_open_status(fields["open_bounds"])
+    return fields
 
 
 async def get_organization(
@@ -69,7 +67,7 @@ async def get_organization(
     result = await connection.execute(
         DETAIL_STATEMENT, {"organization_id": organization_id, "user_id": user_id}
     )
-    row = result.mappings().one_or_none()
+    row = result.one_or_none()
     if row is None:
         raise NotFoundError
     return OrganizationDetail.model_validate(add_computed_fields(row, get_week_time(runtime)))

@@ -1,3 +1,23 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Query
+
+from qalada.features.search import service
+from qalada.features.search.schemas import PinPage, PinQuery, SearchPage, SearchQuery
+from qalada.runtime import CurrentRuntime
+
+router = APIRouter(prefix="/organizations", tags=["organizations"])
+
+
+@router.get("")
+async def search_organizations(
+    query: Annotated[SearchQuery, Query()], runtime: CurrentRuntime
+) -> SearchPage:
+    async with runtime.database.connect() as connection:
+        return await service.search_organizations(connection, runtime, query)
+
+
+@router.get("/pins")
+async def list_pins(query: Annotated[PinQuery, Query()], runtime: CurrentRuntime) -> PinPage:
+    async with runtime.database.connect() as connection:
+        return await service.list_pins(connection, runtime, query)

@@ -1,0 +1,96 @@
+"""Chooses the spelling to search for when a text finds nothing."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import Text, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from qalada.core.text import normalize_text
+from qalada.features.search.conditions import matches_tsquery
+from qalada.features.search.lexemes import is_correctable, stem_word
+from qalada.features.search.spelling import generate_edits, switch_layouts, transliterate_text
+from qalada.features.search.text_query import SearchMode, parse_text_query
+from qalada.models.organization import Organization, VocabularyWord
+
+# One or two letters are a prefix of something in every layout and alphabet.
+MIN_TEXT_LENGTH = 3
+MAX_TYPO_CANDIDATE_COUNT = 40
+
+KNOWN_WORDS_STATEMENT = select(VocabularyWord.word).where(
+    VocabularyWord.word == any_(bindparam("words", type_=ARRAY(Text)))
+)
+CANDIDATES = (
+    func.unnest(bindparam("tsqueries", type_=ARRAY(Text)))
+    .table_valued("tsquery", with_ordinality="ordinal")
+    .render_derived()
+)
+MATCH_COUNTS_STATEMENT = (
+    select(
+        select(func.count())
+        .where(~Organization.is_archived, matches_tsquery(CANDIDATES.c.tsquery))
+        .correlate(CANDIDATES)
+        .scalar_subquery()
+    )
+    .select_from(CANDIDATES)
+    .order_by(CANDIDATES.c.ordinal)
+)
+
+
+async def find_correction(connection: AsyncConnection, text: str, mode: SearchMode) -> str | None:
+    """Return the spelling of `text` that matches the most organizations, if `text` matches none.
+
+    Other filters play no part: a word is not misspelt because its matches are closed or outside
+    the viewport, and the list, its later pages and the map all get the same correction.
+    """
+    normalized_text = normalize_text(text)
+    if mode is SearchMode.TAGS or len(normalized_text) < MIN_TEXT_LENGTH:
+        return None
+
+    respellings = [*map(normalize_text, switch_layouts(text)), *transliterate_text(normalized_text)]
+    match_counts = await count_matches(
+        connection,
+        [normalized_text, *(item for item in respellings if len(item) >= MIN_TEXT_LENGTH)],
+        mode,
+    )
+    if normalized_text in match_counts:
+        return None
+    if not match_counts:
+        candidates = await find_typo_candidates(connection, normalized_text.split())
+        match_counts = await count_matches(connection, candidates, mode)
+    return max(match_counts, key=match_counts.__getitem__, default=None)
+
+
+async def count_matches(
+    connection: AsyncConnection, texts: Sequence[str], mode: SearchMode
+) -> dict[str, int]:
+    """Return the number of matches of each of `texts` that has any."""
+    unique_texts = list(dict.fromkeys(texts))
+    if not unique_texts:
+        return {}
+    tsqueries = [parse_text_query(text, mode).prefix_tsquery for text in unique_texts]
+    counts = await connection.scalars(MATCH_COUNTS_STATEMENT, {"tsqueries": tsqueries})
+    return {text: count for text, count in zip(unique_texts, counts, strict=True) if count}
+
+
+async def find_typo_candidates(connection: AsyncConnection, words: Sequence[str]) -> list[str]:
+    """Return the texts in which one of `words` is replaced by a known word one edit away."""
+    edits_by_word = {word: generate_edits(word) for word in words if is_correctable(word)}
+    # The index may hold another inflection only: "аптнка" reaches "Аптеки" through its stem.
+    stem_edits_by_word = {word: generate_edits(stem_word(word)) for word in edits_by_word}
+    lookups = set(words).union(*edits_by_word.values(), *stem_edits_by_word.values())
+    known_words = set(await connection.scalars(KNOWN_WORDS_STATEMENT, {"words": list(lookups)}))
+
+    candidates = []
+    # An unknown word is the likelier typo.
+    for index, word in sorted(enumerate(words), key=lambda item: item[1] in known_words):
+        if word in edits_by_word:
+            ending = word.removeprefix(stem_word(word))
+            replacements = sorted(edits_by_word[word] & known_words) or [
+                stem + ending for stem in sorted(stem_edits_by_word[word] & known_words)
+            ]
+            candidates += [
+                " ".join([*words[:index], replacement, *words[index + 1 :]])
+                for replacement in replacements
+            ]
+    return candidates[:MAX_TYPO_CANDIDATE_COUNT]
