@@ -44,7 +44,7 @@ async def find_correction(connection: AsyncConnection, text: str, mode: SearchMo
     the viewport, and the list, its later pages and the map all get the same correction.
     """
     normalized_text = normalize_text(text)
-    if mode is SearchMode.TAGS or len(normalized_text) < MIN_TEXT_LENGTH:
+    if mode is SearchMode.TAGS or len(text) < MIN_TEXT_LENGTH:
         return None
 
     respellings = [*map(normalize_text, switch_layouts(text)), *transliterate_text(normalized_text)]

@@ -1,0 +1,37 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.organizations import create_organization, post_review
+from tests.support.responses import get_item_values
+
+
+@pytest.fixture
+async def reviews_path(editor):
+    organization = await create_organization(editor)
+    await post_review(editor, organization)
+    return f"/organizations/{organization['id']}/reviews"
+
+
+async def test_block_hides_reviews_from_the_blocker_only(user, editor, guest, reviews_path):
+    await user.put(f"/me/blocks/{editor.user_id}")
+
+    assert get_item_values(await user.get("/me/blocks"), "userId") == [editor.user_id]
+    assert get_item_values(await user.get(reviews_path), "userId") == []
+    assert get_item_values(await guest.get(reviews_path), "userId") == [editor.user_id]
+
+
+async def test_unblocking_shows_the_reviews_again(user, editor, reviews_path):
+    await user.put(f"/me/blocks/{editor.user_id}")
+
+    await user.delete(f"/me/blocks/{editor.user_id}")
+
+    assert get_item_values(await user.get(reviews_path), "userId") == [editor.user_id]
+
+
+async def test_user_cannot_block_themselves(user):
+    assert (await user.put(f"/me/blocks/{user.user_id}")).status_code == 422
+
+
+async def test_unknown_user_cannot_be_blocked(user):
+    assert (await user.put(f"/me/blocks/{uuid4()}")).status_code == 404
