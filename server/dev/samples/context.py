@@ -1,5 +1,5 @@
 from dataclasses import dataclass, replace
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from dev.settings import EDITOR_EMAIL
@@ -20,7 +20,10 @@ class SampleContext:
     def editor_id(self) -> UUID:
         return self.accounts[EDITOR_EMAIL].id
 
+    def get_past_time(self, age_hours: float) -> datetime:
+        return self.runtime.now - timedelta(hours=age_hours)
+
     def create_past_runtime(self, age_hours: float) -> Runtime:
         """Return a runtime whose clock is fixed at `age_hours` ago, to backdate a write."""
-        moment = self.runtime.now - timedelta(hours=age_hours)
+        moment = self.get_past_time(age_hours)
         return replace(self.runtime, clock=lambda: moment)

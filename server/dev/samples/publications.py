@@ -32,7 +32,7 @@ async def load_news(connection: AsyncConnection, context: SampleContext) -> None
     for item in read_toml_items("news"):
         article = NewsCreate.model_validate(item)
         if "age_hours" in item:
-            article.published_at = context.runtime.now - timedelta(hours=item["age_hours"])
+            article.published_at = context.get_past_time(item["age_hours"])
         if "cover" in item:
             article.cover_url = context.cover_urls[item["cover"]]
         runtime = context.create_past_runtime(max(item.get("age_hours", 0), 0))
