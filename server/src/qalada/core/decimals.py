@@ -4,7 +4,7 @@ import re
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated
 
-from pydantic import PlainSerializer, PlainValidator, WithJsonSchema
+from pydantic import BeforeValidator, PlainSerializer, WithJsonSchema
 
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
@@ -27,7 +27,7 @@ def parse_decimal(value: object) -> Decimal:
 
 DecimalString = Annotated[
     Decimal,
-    PlainValidator(parse_decimal),
+    BeforeValidator(parse_decimal),
     # `str` would use an exponent for very small and very large values.
     PlainSerializer("{:f}".format, return_type=str, when_used="json"),
     WithJsonSchema({"type": "string", "format": "decimal", "examples": ["469.90"]}),
