@@ -59,7 +59,7 @@ def encode_video(name: str) -> bytes:
     output = BytesIO()
     with av.open(output, "w", format="mp4") as container:
         stream = container.add_stream("h264", FRAMES_PER_SECOND, {"preset": "ultrafast"})
-        stream.width, stream.height = VIDEO_SIZE
+        stream.cctx.width, stream.cctx.height = VIDEO_SIZE
         for index in range(frame_count):
             box = get_zoom_box(image, FINAL_VIDEO_ZOOM ** (index / frame_count))
             frame = image.resize(VIDEO_SIZE, Image.Resampling.BILINEAR, box)

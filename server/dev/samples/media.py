@@ -12,7 +12,9 @@ from qalada.models.media import MediaStatus, MediaType
 
 
 async def load_media(context: SampleContext) -> None:
-    await asyncio.gather(*(load_media_item(context, row) for row in read_csv_rows("media")))
+    async with asyncio.TaskGroup() as tasks:
+        for row in read_csv_rows("media"):
+            tasks.create_task(load_media_item(context, row))
 
 
 async def load_media_item(context: SampleContext, row: dict[str, str]) -> None:
