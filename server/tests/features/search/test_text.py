@@ -1,5 +1,8 @@
 import pytest
 
+from qalada.features.organizations.indexing import OrganizationRecord
+from qalada.features.organizations.storage import write_organizations
+from qalada.features.search.statements import TOP_RATED_COUNT
 from tests.support.organizations import (
     build_daily_hours,
     create_category,
@@ -172,3 +175,26 @@ async def test_exceeded_limit_is_named(guest, params, expected_limit):
 
     assert response.status_code == 422
     assert expected_limit in response.json()["message"]
+
+
+@pytest.mark.parametrize("params", [{}, {"tags": "wi-fi", "lat": 51.1, "lng": 71.4}])
+async def test_pages_continue_past_the_top_rated(runtime, guest, params):
+    records = [
+        OrganizationRecord(
+            name=["Нур", "Нур Маркет", "Нурлы", *["Арман"] * 7][index % 10],
+            address="Абая, 1",
+            lat=51.1,
+            lng=71.4,
+            tags=["wi-fi"],
+        )
+        for index in range(TOP_RATED_COUNT + 500)
+    ]
+    async with runtime.database.begin() as connection:
+        await write_organizations(connection, records, runtime.now)
+
+    items = await get_all_items(guest, "/organizations", q="нур", limit=100, **params)
+
+    assert [item["name"] for item in items] == ["Нур"] * 250 + ["Нур Маркет"] * 250 + [
+        "Нурлы"
+    ] * 250
+    assert len({item["id"] for item in items}) == 750

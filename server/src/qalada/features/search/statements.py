@@ -6,6 +6,7 @@ from functools import cache
 from typing import Any
 
 from sqlalchemy import (
+    CTE,
     ColumnElement,
     Double,
     Executable,
@@ -17,7 +18,7 @@ from sqlalchemy import (
     literal_column,
     select,
     tuple_,
-    union_all,
+    union,
 )
 
 from qalada.features.organizations.service import SUMMARY_COLUMNS
@@ -25,6 +26,8 @@ from qalada.features.search.conditions import matches_tsquery
 from qalada.models.organization import Organization
 
 AnySelect = Select[*tuple[Any, ...]]
+
+TOP_RATED_COUNT = 2000
 
 
 class Tier(IntEnum):
@@ -55,6 +58,14 @@ CURSOR_DISTANCE = bindparam("cursor_distance", type_=Double)
 CURSOR_ID = bindparam("cursor_id", type_=Organization.id.type)
 DISTANCE = func.point(Organization.lng, Organization.mercator_y).op("<->", return_type=Double)(
     func.point(bindparam("lng", type_=Double), bindparam("mercator_y", type_=Double))
+)
+LAST_TOP_RATED = (
+    select(Organization.rating, Organization.id)
+    .where(~Organization.is_archived)
+    .order_by(Organization.rating.desc(), Organization.id.desc())
+    .offset(literal_column(str(TOP_RATED_COUNT)))
+    .limit(literal_column("1"))
+    .cte()
 )
 IS_WHOLE_NAME = Organization.normalized_name == bindparam("normalized_text")
 HAS_WHOLE_WORDS = matches_tsquery(bindparam("whole_word_tsquery", type_=Text))
@@ -90,20 +101,41 @@ def select_rows(tier: Tier, order: Order) -> AnySelect:
     )
 
 
-def select_best_rated(tier: Tier, order: Order, *, has_cursor: bool) -> AnySelect:
+def select_best_rated(
+    tier: Tier, order: Order, *, has_cursor: bool, use_rating_index: bool = True
+) -> AnySelect:
     statement = select_rows(tier, order).limit(ROW_LIMIT)
+    # No index covers an expression.
+    rating = Organization.rating if use_rating_index else Organization.rating + literal_column("0")
     if order is Order.RATING:
-        statement = statement.order_by(Organization.rating.desc(), Organization.id.desc())
-        is_after_cursor = tuple_(Organization.rating, Organization.id) < tuple_(
-            CURSOR_RATING, CURSOR_ID
-        )
+        statement = statement.order_by(rating.desc(), Organization.id.desc())
+        is_after_cursor = tuple_(rating, Organization.id) < tuple_(CURSOR_RATING, CURSOR_ID)
     else:
-        statement = statement.order_by(Organization.rating.desc(), DISTANCE, Organization.id.desc())
-        is_after_cursor = (Organization.rating <= CURSOR_RATING) & (
-            tuple_(Organization.rating, -DISTANCE, Organization.id)
+        statement = statement.order_by(rating.desc(), DISTANCE, Organization.id.desc())
+        is_after_cursor = (rating <= CURSOR_RATING) & (
+            tuple_(rating, -DISTANCE, Organization.id)
             < tuple_(CURSOR_RATING, -CURSOR_DISTANCE, CURSOR_ID)
         )
     return statement.where(is_after_cursor) if has_cursor else statement
+
+
+def select_tier_branches(tier: Tier, order: Order, *, has_cursor: bool) -> list[AnySelect]:
+    """Return queries for a page of `tier`, of which the first full one suffices.
+
+    The rating index is fastest for frequent words, but the planner would walk all of it for two
+    that never occur together. So the walk stops at the top rated, and GIN finds the rest.
+    """
+    indexed = select_best_rated(tier, order, has_cursor=has_cursor)
+    if tier is Tier.WHOLE_NAME:
+        return [indexed]
+    unindexed = select_best_rated(tier, order, has_cursor=has_cursor, use_rating_index=False)
+    if order is Order.RATING:
+        is_top_rated = tuple_(Organization.rating, Organization.id) > (
+            select(LAST_TOP_RATED).scalar_subquery()
+        )
+    else:
+        is_top_rated = Organization.rating > select(LAST_TOP_RATED.c.rating).scalar_subquery()
+    return [indexed.where(is_top_rated), unindexed]
 
 
 def build_nearest_statement(shape: FilterShape, *, has_cursor: bool) -> AnySelect:
@@ -125,17 +157,18 @@ def build_nearest_statement(shape: FilterShape, *, has_cursor: bool) -> AnySelec
 def build_tiered_statement(shape: FilterShape, order: Order, cursor_tier: Tier | None) -> AnySelect:
     """Give each tier its own query: the tier as a sort expression would lose the rating index."""
     conditions = build_conditions(shape, match_text=False)
-    branches: list[AnySelect] = []
+    branches: list[CTE] = []
     for tier in list(Tier)[cursor_tier:]:
-        branch = select_best_rated(tier, order, has_cursor=tier is cursor_tier).where(
-            *conditions, TIER_CONDITIONS[tier]
-        )
-        if branches:
-            # PostgreSQL evaluates this once, and skips the branch when the page is already full.
-            previous_count = select(func.count()).select_from(branches[-1].subquery())
-            branch = branch.where(previous_count.scalar_subquery() < ROW_LIMIT)
-        branches.append(select(branch.cte()))
-    rows = union_all(*branches).subquery()
+        for branch in select_tier_branches(tier, order, has_cursor=tier is cursor_tier):
+            # PostgreSQL evaluates these once, and skips the branch when the page is already full.
+            are_earlier_pages_short = [
+                select(func.count()).select_from(earlier).scalar_subquery() < ROW_LIMIT
+                for earlier in branches
+            ]
+            branches.append(
+                branch.where(*conditions, TIER_CONDITIONS[tier], *are_earlier_pages_short).cte()
+            )
+    rows = union(*map(select, branches)).subquery()
     return (
         select(rows)
         .order_by(rows.c.tier, rows.c.rating.desc(), rows.c.distance, rows.c.id.desc())
