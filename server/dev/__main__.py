@@ -95,6 +95,8 @@ def start_dev_server(
         listener = socket.create_server((host, port))
     except OSError as error:
         exit_with_error(f"Cannot listen on {host}:{port}: {error.strerror}")
+    # Uvicorn leaves a given socket as it is, and Nagle's algorithm would delay each response.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
     public_url = f"http://{public_host}:{listener.getsockname()[1]}"
 
     async def run_server() -> None:

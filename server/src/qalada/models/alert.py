@@ -3,7 +3,15 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    Numeric,
+    UniqueConstraint,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from qalada.models.base import Base, PrimaryKey
@@ -37,7 +45,8 @@ class PendingPush(Base):
 
     __tablename__ = "pending_pushes"
 
-    id: Mapped[PrimaryKey]
+    # Sequential, because one quote can insert a row for every alert and random keys scatter.
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     alert_id: Mapped[UUID] = mapped_column(
         ForeignKey("rate_alerts.id", ondelete="CASCADE"), index=True
     )

@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 import structlog
 from sqlalchemy import Row, bindparam, delete, select, update
@@ -95,7 +94,7 @@ async def postpone_rows(
     )
 
 
-async def delete_rows(connection: AsyncConnection, push_ids: set[UUID]) -> None:
+async def delete_rows(connection: AsyncConnection, push_ids: set[int]) -> None:
     await connection.execute(delete(PendingPush).where(PendingPush.id.in_(push_ids)))
 
 

@@ -769,7 +769,7 @@ def upgrade() -> None:
     op.create_index(op.f("media_reports_user_id_idx"), "media_reports", ["user_id"], unique=False)
     op.create_table(
         "pending_pushes",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("alert_id", sa.Uuid(), nullable=False),
         sa.Column(
             "symbol",
