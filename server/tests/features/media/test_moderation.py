@@ -97,3 +97,12 @@ async def test_decision_clears_the_reports(reported_item, editor, status):
     await moderate_media(editor, reported_item, status)
 
     assert get_item_values(await editor.get(QUEUE_PATH), "id") == []
+
+
+async def test_feed_hides_a_blocked_author_from_the_blocker_only(user, editor, reporter):
+    item = await create_approved_media(user, editor)
+
+    await reporter.put(f"/me/blocks/{user.user_id}")
+
+    feeds = [get_item_values(await viewer.get("/media"), "id") for viewer in (reporter, editor)]
+    assert feeds == [[], [item["id"]]]

@@ -26,6 +26,14 @@ class Account(ResponseModel):
     created_at: datetime
 
 
+class AccountSummary(ResponseModel):
+    favorite_count: int
+    review_count: int
+    media_count: int
+    alert_count: int
+    block_count: int
+
+
 class AccountUpdate(RequestModel):
     """An omitted field keeps its value; a null `pushToken` clears the token."""
 

@@ -36,7 +36,6 @@ DETAIL_STATEMENT = (
         Event.description_md,
         Event.ticket_url,
         Organization.name.label("organization_name"),
-        Organization.is_archived.label("is_organization_archived"),
         func.coalesce(Event.lat, Organization.lat).label("lat"),
         func.coalesce(Event.lng, Organization.lng).label("lng"),
     )
@@ -82,7 +81,4 @@ async def get_event(
     row = result.mappings().one_or_none()
     if row is None or (row["status"] is EventStatus.DRAFT and not include_drafts):
         raise NotFoundError
-    event = EventDetail.model_validate(resolve_cover_urls(row, runtime.settings.public_url))
-    if row["is_organization_archived"]:
-        event.organization_id = event.organization_name = None
-    return event
+    return EventDetail.model_validate(resolve_cover_urls(row, runtime.settings.public_url))

@@ -1,4 +1,4 @@
-from qalada.core.errors import BodyTooLargeError, ConflictError, ForbiddenError, InvalidInputError
+from qalada.core.errors import BodyTooLargeError, ConflictError, InvalidInputError
 from qalada.core.language import Message
 
 
@@ -61,12 +61,4 @@ class VideoNotConvertedError(ConflictError):
     message = Message(
         ru="Видео можно опубликовать только после успешной обработки.",
         kk="Бейнені тек сәтті өңделгеннен кейін жариялауға болады.",
-    )
-
-
-class OwnMediaReportError(ForbiddenError):
-    code = "own_media_report"
-    message = Message(
-        ru="Нельзя пожаловаться на свою публикацию.",
-        kk="Өз жарияланымыңызға шағымдануға болмайды.",
     )

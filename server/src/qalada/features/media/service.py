@@ -12,11 +12,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from qalada.core.errors import NotFoundError
 from qalada.core.keyset import apply_keyset, build_keyset_parameters
 from qalada.core.pagination import Page, PageQuery, create_page
-from qalada.features.media.errors import OwnMediaReportError
 from qalada.features.media.rules import create_file_token, is_valid_file_token
 from qalada.features.media.schemas import OwnMedia, PublicMedia
 from qalada.features.rate_limits.service import consume_rate_limit
 from qalada.features.reviews.limits import REPORT_LIMIT
+from qalada.features.reviews.locking import lock_account
 from qalada.integrations.file_storage import FileGroup
 from qalada.models.media import MediaItem, MediaReport, MediaStatus
 from qalada.models.user import User, UserBlock
@@ -121,6 +121,7 @@ async def report_item(
     connection: AsyncConnection, runtime: Runtime, media_id: UUID, reporter_id: UUID
 ) -> None:
     """Put an approved item in the moderation queue. It stays public until an editor decides."""
+    await lock_account(connection, reporter_id)
     author_id = await connection.scalar(
         select(MediaItem.user_id)
         .where(MediaItem.id == media_id, MediaItem.status == MediaStatus.APPROVED)
@@ -129,7 +130,7 @@ async def report_item(
     if author_id is None:
         raise NotFoundError
     if author_id == reporter_id:
-        raise OwnMediaReportError
+        return
     result = await connection.execute(
         insert(MediaReport)
         .values(media_id=media_id, user_id=reporter_id, created_at=runtime.now)

@@ -6,10 +6,10 @@ from datetime import timedelta
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, select
+from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from qalada.core.errors import UnauthorizedError
+from qalada.core.database import acquire_transaction_lock
 from qalada.core.language import Message
 from qalada.core.uploads import Upload
 from qalada.features.media.decoding import run_decoder
@@ -20,9 +20,9 @@ from qalada.features.media.schemas import MediaUploadFields, OwnMedia
 from qalada.features.media.service import OWN_STATEMENT, resolve_file_urls
 from qalada.features.media.video_probe import probe_video
 from qalada.features.rate_limits.service import RateLimit, consume_rate_limit, release_rate_limits
+from qalada.features.reviews.locking import lock_account
 from qalada.integrations.file_storage import FileGroup
 from qalada.models.media import MediaItem, MediaStatus, MediaType
-from qalada.models.user import User
 from qalada.runtime import Runtime
 
 UPLOAD_LIMIT = RateLimit(
@@ -68,7 +68,8 @@ async def create_item(
     media = await run_decoder(lambda: prepare_media(upload))
     media_id = uuid4()
     async with runtime.database.begin() as connection:
-        await lock_uploader(connection, user_id)
+        await lock_account(connection, user_id)
+        await acquire_transaction_lock(connection, f"upload:{user_id}:{idempotency_key}")
         if item := await find_item_by_key(connection, runtime, user_id, idempotency_key):
             return item
         await consume_rate_limit(connection, runtime, UPLOAD_LIMIT, user_id)
@@ -88,13 +89,6 @@ async def create_item(
         await asyncio.to_thread(storage.save_files, FileGroup.MEDIA, media_id, media.files)
         result = await connection.execute(OWN_STATEMENT.where(MediaItem.id == media_id))
         return OwnMedia(**resolve_file_urls(result.mappings().one(), runtime))
-
-
-async def lock_uploader(connection: AsyncConnection, user_id: UUID) -> None:
-    """Serialize the uploads of `user_id`; raise if the account was deleted during the upload."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if await connection.scalar(statement) is None:
-        raise UnauthorizedError
 
 
 def prepare_media(upload: Upload) -> PreparedMedia:
