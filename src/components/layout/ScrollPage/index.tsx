@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type PropsWithChildren, type ReactElement, type ReactNode, use, useState } from 'react';
+import { RefreshControl, type RefreshControlProps, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '@/hooks/useTheme';
+import { spacing } from '@/theme';
+
+/** The space under scrolled content: clear of the home bar, unless the tab bar already is. */
+export function useBottomPadding(): number {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  return spacing.lg + (hasTabBar ? 0 : insets.bottom);
+}
+
+/** Spins only for the user's own pull, not for a background refetch. */
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+): ReactElement<RefreshControlProps> | undefined {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={async () => {
+        setIsRefreshing(true);
+        await onRefresh();
+        setIsRefreshing(false);
+      }}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+interface Props extends PropsWithChildren {
+  onRefresh?: () => Promise<unknown>;
+}
+
+/** A screen's scrolling content, with the gutter and a gap between its children. */
+export function ScrollPage({ onRefresh, children }: Props): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = useBottomPadding();
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+  },
+});

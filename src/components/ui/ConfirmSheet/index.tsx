@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+
+import { Button } from '../Button';
+import { Sheet, type SheetProps } from '../Sheet';
+import { Text } from '../Text';
+
+import { spacing } from '@/theme';
+
+interface Props extends SheetProps {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  /** The sheet shows progress until this settles, then closes. */
+  onConfirm: () => Promise<unknown> | void;
+  isDestructive?: boolean;
+}
+
+export function ConfirmSheet({
+  text,
+  confirmLabel,
+  onConfirm,
+  isDestructive = true,
+  ...sheetProps
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isBusy, setIsBusy] = useState(false);
+
+  async function handleConfirm(): Promise<void> {
+    setIsBusy(true);
+    await onConfirm();
+    setIsBusy(false);
+    sheetProps.onClose();
+  }
+
+  return (
+    <Sheet {...sheetProps}>
+      <Text color="textSecondary">{text}</Text>
+      <View style={styles.actions}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isBusy={isBusy}
+          onPress={handleConfirm}
+        />
+        <Button label={t('common.cancel')} variant="text" onPress={sheetProps.onClose} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { gap: spacing.xs } });

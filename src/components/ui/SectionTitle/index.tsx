@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../Text';
+
+import { spacing } from '@/theme';
+
+
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Text variant="heading" role="heading" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ title: { marginTop: spacing.xs } });

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+import { type ColorName, type TextVariant, typography } from '@/theme';
+import { fontFamilies, type FontWeight } from '@/theme/typography';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+  /** Gives all digits one width, so that columns of numbers line up. */
+  tabular?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  tabular,
+  style,
+  ...props
+}: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        tabular && { fontVariant: ['tabular-nums'] },
+        style,
+      ]}
+    />
+  );
+}

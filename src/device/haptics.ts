@@ -1,0 +1,4 @@
+export interface HapticsAdapter {
+  playSelection: () => void;
+  playSuccess: () => void;
+}

@@ -1,0 +1,3 @@
+import type { CalendarAdapter } from '../calendar';
+
+export const calendar: CalendarAdapter = {};

@@ -1,0 +1,3 @@
+import type { DatePickerAdapter } from '../datePicker';
+
+export const datePicker: DatePickerAdapter = {};

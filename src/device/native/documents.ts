@@ -1,0 +1,3 @@
+import type { DocumentsAdapter } from '../documents';
+
+export const documents: DocumentsAdapter = {};

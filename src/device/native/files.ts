@@ -1,0 +1,3 @@
+import type { FilesAdapter } from '../files';
+
+export const files: FilesAdapter = {};

@@ -1,0 +1,3 @@
+import type { LocationAdapter } from '../location';
+
+export const location: LocationAdapter = {};

@@ -1,0 +1,3 @@
+import type { MediaPickerAdapter } from '../mediaPicker';
+
+export const mediaPicker: MediaPickerAdapter = {};

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from '../notifications';
+
+export const notifications: NotificationsAdapter = {};

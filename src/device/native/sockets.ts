@@ -1,0 +1,3 @@
+import type { SocketsAdapter } from '../sockets';
+
+export const sockets: SocketsAdapter = {};

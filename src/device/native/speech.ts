@@ -1,0 +1,3 @@
+import type { SpeechAdapter } from '../speech';
+
+export const speech: SpeechAdapter = {};

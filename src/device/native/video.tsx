@@ -1,0 +1,3 @@
+import type { VideoAdapter } from '../video';
+
+export const video: VideoAdapter = {};

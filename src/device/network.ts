@@ -1,0 +1,4 @@
+export interface NetworkAdapter {
+  /** Calls `listener` with the current state and each change. Returns the unsubscribe function. */
+  subscribe: (listener: (hasNetwork: boolean) => void) => () => void;
+}

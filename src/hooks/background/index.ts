@@ -1,0 +1,20 @@
+
+import { useAccountSync } from './useAccountSync';
+import { useConnectivityMonitor } from './useConnectivityMonitor';
+import { useFavoritesPrefetch } from './useFavoritesPrefetch';
+import { useLiveUpdates } from './useLiveUpdates';
+import { useRateAlertNotifications } from './useRateAlertNotifications';
+import { useUploadQueueRunner } from './useUploadQueueRunner';
+
+import { useGetConfigQuery } from '@/services/generated';
+
+/** The work that continues whichever screen is open. */
+export function useBackgroundTasks(): void {
+  useGetConfigQuery();
+  useConnectivityMonitor();
+  useAccountSync();
+  useFavoritesPrefetch();
+  useLiveUpdates();
+  useRateAlertNotifications();
+  useUploadQueueRunner();
+}

@@ -1,0 +1,69 @@
+import { useCallback } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorText } from './useErrorText';
+
+import { type ApiError, toApiError } from '@/api';
+import { useDevice } from '@/device';
+import { selectIsOnline } from '@/store/connectivity';
+import { useAppStore } from '@/store/hooks';
+import { showErrorToast, showSuccessToast } from '@/utils/toast';
+
+
+interface WriteOptions {
+  successMessage?: string;
+  /** Shows `error` in the screen and returns true; otherwise it appears in a toast. */
+  showError?: (error: ApiError) => boolean;
+}
+
+export type WriteResult<Data> = { ok: true; data: Data } | { ok: false };
+
+type RunWrite = <Data>(
+  send: () => Promise<Data>,
+  options?: WriteOptions,
+) => Promise<WriteResult<Data>>;
+
+/** Sends a write once and reports its outcome to the user. Offline, it explains and sends nothing. */
+export function useWrite(): RunWrite {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const store = useAppStore();
+  const getErrorText = useErrorText();
+
+  return useCallback<RunWrite>(
+    async (send, { successMessage, showError } = {}) => {
+      if (!selectIsOnline(store.getState())) {
+        showErrorToast(t('common.errors.offlineWrite'));
+        return { ok: false };
+      }
+      try {
+        const data = await send();
+        if (successMessage) {
+          haptics.playSuccess();
+          showSuccessToast(successMessage);
+        }
+        return { ok: true, data };
+      } catch (thrown) {
+        const error = toApiError(thrown);
+        // A 401 opens the sign-in screen by itself.
+        if (error.status !== 401 && !showError?.(error)) showErrorToast(getErrorText(error).text);
+        return { ok: false };
+      }
+    },
+    [getErrorText, haptics, store, t],
+  );
+}
+
+/** A `showError` that puts the server's field errors under the fields of `form`. */
+export function createFieldErrorHandler<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
+): (error: ApiError) => boolean {
+  return ({ fields = {} }) => {
+    const formErrors = Object.entries(fields).filter(([name]) => name in form.getValues());
+    formErrors.forEach(([name, message], index) =>
+      form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
+    );
+    return formErrors.length > 0;
+  };
+}

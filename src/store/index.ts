@@ -1,0 +1,66 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+import { type Persistor, persistStore } from 'redux-persist';
+
+
+import { citySlice } from './city';
+import { connectivitySlice } from './connectivity';
+import { draftsSlice } from './drafts';
+import { offlineCacheSlice } from './offlineCache';
+import { persistOfflineCache, persistSlice } from './persistence';
+import { preferencesSlice } from './preferences';
+import { rateSelectionSlice } from './rateSelection';
+import { searchHistorySlice } from './searchHistory';
+import { sessionSlice } from './session';
+import { uploadQueueSlice } from './uploadQueue';
+
+import type { Device } from '@/device';
+import { api } from '@/services/generated';
+
+/** Thunks receive this as their extra argument. */
+export interface StoreEnvironment {
+  device: Device;
+  httpClient: AxiosInstance;
+}
+
+function createStore(environment: StoreEnvironment) {
+  const { storage, secureStorage } = environment.device;
+  return configureStore({
+    reducer: combineReducers({
+      [api.reducerPath]: api.reducer,
+      city: persistSlice(citySlice, storage),
+      connectivity: connectivitySlice.reducer,
+      drafts: persistSlice(draftsSlice, storage),
+      offlineCache: persistOfflineCache(offlineCacheSlice, storage),
+      preferences: persistSlice(preferencesSlice, storage),
+      rateSelection: persistSlice(rateSelectionSlice, storage),
+      searchHistory: persistSlice(searchHistorySlice, storage),
+      session: persistSlice(sessionSlice, secureStorage),
+      uploadQueue: persistSlice(uploadQueueSlice, storage),
+    }),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: environment },
+        // These development checks walk the whole cache on each action, which makes typing lag.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type AppState = ReturnType<AppStore['getState']>;
+export type AppDispatch = AppStore['dispatch'];
+export type AppThunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => AppState,
+  environment: StoreEnvironment,
+) => Result;
+
+export function createAppStore(environment: StoreEnvironment): {
+  store: AppStore;
+  persistor: Persistor;
+} {
+  const store = createStore(environment);
+  return { store, persistor: persistStore(store) };
+}

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const rateSelectionSlice = createSlice({
+  name: 'rateSelection',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const searchHistorySlice = createSlice({
+  name: 'searchHistory',
+  initialState: {},
+  reducers: {},
+});
