@@ -1,0 +1,7 @@
+import type { CalendarAdapter } from '@/device/calendar';
+
+export type FakeCalendar = CalendarAdapter;
+
+export function createFakeCalendar(): FakeCalendar {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { DatePickerAdapter } from '@/device/datePicker';
+
+export type FakeDatePicker = DatePickerAdapter;
+
+export function createFakeDatePicker(): FakeDatePicker {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { DocumentsAdapter } from '@/device/documents';
+
+export type FakeDocuments = DocumentsAdapter;
+
+export function createFakeDocuments(): FakeDocuments {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { MapAdapter } from '@/device/map';
+
+export type FakeMap = MapAdapter;
+
+export function createFakeMap(): FakeMap {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { VideoAdapter } from '@/device/video';
+
+export type FakeVideo = VideoAdapter;
+
+export function createFakeVideo(): FakeVideo {
+  return {};
+}

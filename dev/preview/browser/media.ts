@@ -1,0 +1,3 @@
+import type { FakeDevice } from '../../device';
+
+export function connectBrowserMedia(_device: FakeDevice): void {}

@@ -1,0 +1,3 @@
+import type { FakeDevice } from '../../device';
+
+export function connectBrowserSockets(_device: FakeDevice): void {}

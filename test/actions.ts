@@ -1,0 +1,25 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+/** Waits for the control with this role and name, and presses it. */
+export async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export async function pullToRefresh() {
+  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+}
+
+/** Fills in the sign-in screens; `getCode` is called after the code was requested. */
+export async function completeSignIn(email = 'user@example.com', getCode = async () => '123456') {
+  await enterText('Электронная почта', email);
+  await press('Получить код');
+  await screen.findByText('Введите код из письма');
+  await enterText('Код из письма', await getCode());
+}

@@ -1,0 +1,75 @@
+import { act, cleanup, render } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { MEMORY_API_URL } from './memoryServer';
+
+import { createHttpClient } from '@/api';
+import { EnvironmentProvider } from '@/providers/EnvironmentProvider';
+import { api, type Session } from '@/services/generated';
+import { createAppStore } from '@/store';
+import { sessionStarted } from '@/store/session';
+import { createFakeDevice, type FakeDevice } from '@dev/device';
+
+interface RenderOptions {
+  url?: string;
+  device?: FakeDevice;
+  session?: Session;
+  apiUrl?: string;
+  timeoutMs?: number;
+}
+
+const routes = getMockContext('./src/app');
+let closeRunningApp: (() => Promise<void>) | undefined;
+
+// The whole app runs on real timers and real responses, so updates outside `act` are expected.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+afterEach(() => closeRunningApp?.());
+
+/** Starts the whole app at `url` on a fake device, as a cold start does. */
+export async function renderApp(options: RenderOptions = {}) {
+  const { url = '/', device = createFakeDevice(), session, apiUrl = MEMORY_API_URL } = options;
+  const httpClient = createHttpClient(apiUrl);
+  httpClient.defaults.timeout = options.timeoutMs ?? httpClient.defaults.timeout;
+  httpClient.interceptors.request.use((config) => {
+    if (!device.network.hasNetwork) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    return config;
+  });
+
+  const { store, persistor } = createAppStore({ device, httpClient });
+  await new Promise((resolve) =>
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve(null)),
+  );
+  if (session) store.dispatch(sessionStarted(session));
+
+  render(
+    <EnvironmentProvider device={device} store={store} persistor={persistor}>
+      <ExpoRoot context={routes} location={url} />
+    </EnvironmentProvider>,
+  );
+  await act(async () => {});
+
+  closeRunningApp = async () => {
+    closeRunningApp = undefined;
+    cleanup();
+    await persistor.flush();
+    persistor.pause();
+    store.dispatch(api.util.resetApiState());
+  };
+
+  return {
+    device,
+    store,
+    httpClient,
+    /** Turns airplane mode on or off. */
+    setHasNetwork: (hasNetwork: boolean) =>
+      act(async () => device.network.setHasNetwork(hasNetwork)),
+    /** Closes the app and starts it again on the same device. */
+    async restart(changes: RenderOptions & { hasNetwork?: boolean } = {}) {
+      await closeRunningApp?.();
+      device.network.hasNetwork = changes.hasNetwork ?? device.network.hasNetwork;
+      return renderApp({ ...options, device, session: undefined, ...changes });
+    },
+  };
+}
