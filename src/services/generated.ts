@@ -1,25 +1,25 @@
-import { baseApi as api } from '../api';
+import { baseApi as api } from "../api";
 export const addTagTypes = [
-  'system',
-  'organizations',
-  'account',
-  'alerts',
-  'summary',
-  'auth',
-  'blocks',
-  'reviews',
-  'media',
-  'categories',
-  'events',
-  'favorites',
-  'news',
-  'officeRates',
-  'officialRates',
-  'quotes',
-  'tags',
-  'covers',
-  'geocoding',
-  'imports',
+  "system",
+  "organizations",
+  "account",
+  "media",
+  "reviews",
+  "summary",
+  "alerts",
+  "auth",
+  "blocks",
+  "categories",
+  "events",
+  "favorites",
+  "news",
+  "officeRates",
+  "officialRates",
+  "quotes",
+  "tags",
+  "covers",
+  "geocoding",
+  "imports",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -29,17 +29,20 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       checkLiveness: build.query<CheckLivenessResponse, CheckLivenessArgs>({
         query: () => ({ url: `/health/live` }),
-        providesTags: ['system'],
+        providesTags: ["system"],
       }),
       checkReadiness: build.query<CheckReadinessResponse, CheckReadinessArgs>({
         query: () => ({ url: `/health/ready` }),
-        providesTags: ['system'],
+        providesTags: ["system"],
       }),
       getConfig: build.query<GetConfigResponse, GetConfigArgs>({
         query: () => ({ url: `/config` }),
-        providesTags: ['system'],
+        providesTags: ["system"],
       }),
-      searchOrganizations: build.query<SearchOrganizationsResponse, SearchOrganizationsArgs>({
+      searchOrganizations: build.query<
+        SearchOrganizationsResponse,
+        SearchOrganizationsArgs
+      >({
         query: (queryArg) => ({
           url: `/organizations`,
           params: {
@@ -55,7 +58,7 @@ const injectedRtkApi = api
             sort: queryArg.sort,
           },
         }),
-        providesTags: ['organizations'],
+        providesTags: ["organizations"],
       }),
       listPins: build.query<ListPinsResponse, ListPinsArgs>({
         query: (queryArg) => ({
@@ -72,58 +75,69 @@ const injectedRtkApi = api
             east: queryArg.east,
           },
         }),
-        providesTags: ['organizations'],
+        providesTags: ["organizations"],
       }),
       getAccount: build.query<GetAccountResponse, GetAccountArgs>({
         query: () => ({ url: `/me` }),
-        providesTags: ['account'],
+        providesTags: ["account"],
+      }),
+      deleteAccount: build.mutation<DeleteAccountResponse, DeleteAccountArgs>({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["account", "media", "organizations", "reviews"],
       }),
       updateAccount: build.mutation<UpdateAccountResponse, UpdateAccountArgs>({
         query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.accountUpdate,
         }),
-        invalidatesTags: ['account'],
+        invalidatesTags: ["account"],
+      }),
+      getAccountSummary: build.query<
+        GetAccountSummaryResponse,
+        GetAccountSummaryArgs
+      >({
+        query: () => ({ url: `/me/summary` }),
+        providesTags: ["account", "summary"],
       }),
       listAlerts: build.query<ListAlertsResponse, ListAlertsArgs>({
         query: () => ({ url: `/me/alerts` }),
-        providesTags: ['alerts'],
+        providesTags: ["alerts"],
       }),
       saveAlert: build.mutation<SaveAlertResponse, SaveAlertArgs>({
         query: (queryArg) => ({
           url: `/alerts/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.alertInput,
         }),
-        invalidatesTags: ['alerts', 'summary'],
+        invalidatesTags: ["alerts", "summary"],
       }),
       deleteAlert: build.mutation<DeleteAlertResponse, DeleteAlertArgs>({
         query: (queryArg) => ({
           url: `/alerts/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['alerts', 'summary'],
+        invalidatesTags: ["alerts", "summary"],
       }),
       requestCode: build.mutation<RequestCodeResponse, RequestCodeArgs>({
         query: (queryArg) => ({
           url: `/auth/codes`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       createSession: build.mutation<CreateSessionResponse, CreateSessionArgs>({
         query: (queryArg) => ({
           url: `/auth/sessions`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.signInRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       deleteSession: build.mutation<DeleteSessionResponse, DeleteSessionArgs>({
-        query: () => ({ url: `/auth/sessions/current`, method: 'DELETE' }),
-        invalidatesTags: ['auth'],
+        query: () => ({ url: `/auth/sessions/current`, method: "DELETE" }),
+        invalidatesTags: ["auth"],
       }),
       listBlocks: build.query<ListBlocksResponse, ListBlocksArgs>({
         query: (queryArg) => ({
@@ -133,25 +147,25 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['blocks'],
+        providesTags: ["blocks"],
       }),
       blockUser: build.mutation<BlockUserResponse, BlockUserArgs>({
         query: (queryArg) => ({
           url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['blocks', 'reviews', 'media'],
+        invalidatesTags: ["blocks", "reviews", "media"],
       }),
       unblockUser: build.mutation<UnblockUserResponse, UnblockUserArgs>({
         query: (queryArg) => ({
           url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['blocks', 'reviews', 'media'],
+        invalidatesTags: ["blocks", "reviews", "media"],
       }),
       listCategories: build.query<ListCategoriesResponse, ListCategoriesArgs>({
         query: () => ({ url: `/categories` }),
-        providesTags: ['categories'],
+        providesTags: ["categories"],
       }),
       listEvents: build.query<ListEventsResponse, ListEventsArgs>({
         query: (queryArg) => ({
@@ -163,13 +177,13 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ['events'],
+        providesTags: ["events"],
       }),
       getEvent: build.query<GetEventResponse, GetEventArgs>({
         query: (queryArg) => ({
           url: `/events/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['events'],
+        providesTags: ["events"],
       }),
       listFavorites: build.query<ListFavoritesResponse, ListFavoritesArgs>({
         query: (queryArg) => ({
@@ -179,21 +193,24 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['favorites'],
+        providesTags: ["favorites"],
       }),
       addFavorite: build.mutation<AddFavoriteResponse, AddFavoriteArgs>({
         query: (queryArg) => ({
           url: `/me/favorites/${encodeURIComponent(String(queryArg.organizationId))}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['favorites'],
+        invalidatesTags: ["favorites"],
       }),
-      removeFavorite: build.mutation<RemoveFavoriteResponse, RemoveFavoriteArgs>({
+      removeFavorite: build.mutation<
+        RemoveFavoriteResponse,
+        RemoveFavoriteArgs
+      >({
         query: (queryArg) => ({
           url: `/me/favorites/${encodeURIComponent(String(queryArg.organizationId))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['favorites'],
+        invalidatesTags: ["favorites"],
       }),
       listMedia: build.query<ListMediaResponse, ListMediaArgs>({
         query: (queryArg) => ({
@@ -203,18 +220,18 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['media'],
+        providesTags: ["media"],
       }),
       uploadMedia: build.mutation<UploadMediaResponse, UploadMediaArgs>({
         query: (queryArg) => ({
           url: `/media`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           headers: {
-            'Idempotency-Key': queryArg['Idempotency-Key'],
+            "Idempotency-Key": queryArg["Idempotency-Key"],
           },
         }),
-        invalidatesTags: ['media', 'summary'],
+        invalidatesTags: ["media", "summary"],
       }),
       listMyMedia: build.query<ListMyMediaResponse, ListMyMediaArgs>({
         query: (queryArg) => ({
@@ -224,21 +241,21 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['media'],
+        providesTags: ["media"],
       }),
       deleteMedia: build.mutation<DeleteMediaResponse, DeleteMediaArgs>({
         query: (queryArg) => ({
           url: `/media/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['media', 'summary'],
+        invalidatesTags: ["media", "summary"],
       }),
       reportMedia: build.mutation<ReportMediaResponse, ReportMediaArgs>({
         query: (queryArg) => ({
           url: `/media/${encodeURIComponent(String(queryArg.id))}/reports`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['media', 'summary'],
+        invalidatesTags: ["media", "summary"],
       }),
       listNews: build.query<ListNewsResponse, ListNewsArgs>({
         query: (queryArg) => ({
@@ -249,15 +266,18 @@ const injectedRtkApi = api
             scope: queryArg.scope,
           },
         }),
-        providesTags: ['news'],
+        providesTags: ["news"],
       }),
       getArticle: build.query<GetArticleResponse, GetArticleArgs>({
         query: (queryArg) => ({
           url: `/news/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['news'],
+        providesTags: ["news"],
       }),
-      listOfficeRates: build.query<ListOfficeRatesResponse, ListOfficeRatesArgs>({
+      listOfficeRates: build.query<
+        ListOfficeRatesResponse,
+        ListOfficeRatesArgs
+      >({
         query: (queryArg) => ({
           url: `/rates/offices`,
           params: {
@@ -268,41 +288,53 @@ const injectedRtkApi = api
             lng: queryArg.lng,
           },
         }),
-        providesTags: ['officeRates'],
+        providesTags: ["officeRates"],
       }),
-      listOrganizationRates: build.query<ListOrganizationRatesResponse, ListOrganizationRatesArgs>({
+      listOrganizationRates: build.query<
+        ListOrganizationRatesResponse,
+        ListOrganizationRatesArgs
+      >({
         query: (queryArg) => ({
           url: `/organizations/${encodeURIComponent(String(queryArg.id))}/rates`,
         }),
-        providesTags: ['officeRates'],
+        providesTags: ["officeRates"],
       }),
-      listOfficialRates: build.query<ListOfficialRatesResponse, ListOfficialRatesArgs>({
+      listOfficialRates: build.query<
+        ListOfficialRatesResponse,
+        ListOfficialRatesArgs
+      >({
         query: (queryArg) => ({
           url: `/official-rates`,
           params: {
             currencies: queryArg.currencies,
           },
         }),
-        providesTags: ['officialRates'],
+        providesTags: ["officialRates"],
       }),
-      getOrganization: build.query<GetOrganizationResponse, GetOrganizationArgs>({
+      getOrganization: build.query<
+        GetOrganizationResponse,
+        GetOrganizationArgs
+      >({
         query: (queryArg) => ({
           url: `/organizations/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['organizations', 'favorites'],
+        providesTags: ["organizations", "favorites"],
       }),
       listQuotes: build.query<ListQuotesResponse, ListQuotesArgs>({
         query: () => ({ url: `/quotes` }),
-        providesTags: ['quotes'],
+        providesTags: ["quotes"],
       }),
-      getQuoteHistory: build.query<GetQuoteHistoryResponse, GetQuoteHistoryArgs>({
+      getQuoteHistory: build.query<
+        GetQuoteHistoryResponse,
+        GetQuoteHistoryArgs
+      >({
         query: (queryArg) => ({
-          url: `/quotes/${encodeURIComponent(String(queryArg['symbol']))}/history`,
+          url: `/quotes/${encodeURIComponent(String(queryArg["symbol"]))}/history`,
           params: {
             range: queryArg.range,
           },
         }),
-        providesTags: ['quotes'],
+        providesTags: ["quotes"],
       }),
       listOrganizationReviews: build.query<
         ListOrganizationReviewsResponse,
@@ -315,7 +347,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['reviews'],
+        providesTags: ["reviews"],
       }),
       listOwnReviews: build.query<ListOwnReviewsResponse, ListOwnReviewsArgs>({
         query: (queryArg) => ({
@@ -326,29 +358,29 @@ const injectedRtkApi = api
             organizationId: queryArg.organizationId,
           },
         }),
-        providesTags: ['reviews'],
+        providesTags: ["reviews"],
       }),
       saveReview: build.mutation<SaveReviewResponse, SaveReviewArgs>({
         query: (queryArg) => ({
           url: `/reviews`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.reviewInput,
         }),
-        invalidatesTags: ['reviews', 'organizations', 'favorites', 'summary'],
+        invalidatesTags: ["reviews", "organizations", "favorites", "summary"],
       }),
       deleteReview: build.mutation<DeleteReviewResponse, DeleteReviewArgs>({
         query: (queryArg) => ({
           url: `/reviews/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['reviews', 'organizations', 'favorites', 'summary'],
+        invalidatesTags: ["reviews", "organizations", "favorites", "summary"],
       }),
       reportReview: build.mutation<ReportReviewResponse, ReportReviewArgs>({
         query: (queryArg) => ({
           url: `/reviews/${encodeURIComponent(String(queryArg.id))}/reports`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['reviews', 'summary'],
+        invalidatesTags: ["reviews", "summary"],
       }),
       listTags: build.query<ListTagsResponse, ListTagsArgs>({
         query: (queryArg) => ({
@@ -359,50 +391,80 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['tags'],
+        providesTags: ["tags"],
       }),
-      listEditorCategories: build.query<ListEditorCategoriesResponse, ListEditorCategoriesArgs>({
+      listEditorCategories: build.query<
+        ListEditorCategoriesResponse,
+        ListEditorCategoriesArgs
+      >({
         query: () => ({ url: `/editor/categories` }),
-        providesTags: ['categories'],
+        providesTags: ["categories"],
       }),
-      createCategory: build.mutation<CreateCategoryResponse, CreateCategoryArgs>({
+      createCategory: build.mutation<
+        CreateCategoryResponse,
+        CreateCategoryArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/categories`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.categoryCreate,
         }),
-        invalidatesTags: ['categories'],
+        invalidatesTags: ["categories"],
       }),
-      getEditorCategory: build.query<GetEditorCategoryResponse, GetEditorCategoryArgs>({
+      getEditorCategory: build.query<
+        GetEditorCategoryResponse,
+        GetEditorCategoryArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/categories/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['categories'],
+        providesTags: ["categories"],
       }),
-      updateCategory: build.mutation<UpdateCategoryResponse, UpdateCategoryArgs>({
+      updateCategory: build.mutation<
+        UpdateCategoryResponse,
+        UpdateCategoryArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/categories/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.categoryUpdate,
         }),
-        invalidatesTags: ['categories', 'organizations', 'favorites', 'summary'],
+        invalidatesTags: [
+          "categories",
+          "organizations",
+          "favorites",
+          "summary",
+        ],
       }),
-      deleteCategory: build.mutation<DeleteCategoryResponse, DeleteCategoryArgs>({
+      deleteCategory: build.mutation<
+        DeleteCategoryResponse,
+        DeleteCategoryArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/categories/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['categories', 'summary'],
+        invalidatesTags: ["categories", "summary"],
       }),
       uploadCover: build.mutation<UploadCoverResponse, UploadCoverArgs>({
         query: (queryArg) => ({
           url: `/editor/images`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['covers'],
+        invalidatesTags: ["covers"],
       }),
-      listEditorEvents: build.query<ListEditorEventsResponse, ListEditorEventsArgs>({
+      getEditorSummary: build.query<
+        GetEditorSummaryResponse,
+        GetEditorSummaryArgs
+      >({
+        query: () => ({ url: `/editor/summary` }),
+        providesTags: ["summary"],
+      }),
+      listEditorEvents: build.query<
+        ListEditorEventsResponse,
+        ListEditorEventsArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/events`,
           params: {
@@ -412,36 +474,36 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['events'],
+        providesTags: ["events"],
       }),
       createEvent: build.mutation<CreateEventResponse, CreateEventArgs>({
         query: (queryArg) => ({
           url: `/editor/events`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.eventCreate,
         }),
-        invalidatesTags: ['events', 'summary'],
+        invalidatesTags: ["events", "summary"],
       }),
       getEditorEvent: build.query<GetEditorEventResponse, GetEditorEventArgs>({
         query: (queryArg) => ({
           url: `/editor/events/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['events'],
+        providesTags: ["events"],
       }),
       updateEvent: build.mutation<UpdateEventResponse, UpdateEventArgs>({
         query: (queryArg) => ({
           url: `/editor/events/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.eventUpdate,
         }),
-        invalidatesTags: ['events', 'summary'],
+        invalidatesTags: ["events", "summary"],
       }),
       deleteEvent: build.mutation<DeleteEventResponse, DeleteEventArgs>({
         query: (queryArg) => ({
           url: `/editor/events/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['events', 'summary'],
+        invalidatesTags: ["events", "summary"],
       }),
       geocodeAddress: build.query<GeocodeAddressResponse, GeocodeAddressArgs>({
         query: (queryArg) => ({
@@ -450,7 +512,7 @@ const injectedRtkApi = api
             address: queryArg.address,
           },
         }),
-        providesTags: ['geocoding'],
+        providesTags: ["geocoding"],
       }),
       createOrganizationImport: build.mutation<
         CreateOrganizationImportResponse,
@@ -458,13 +520,13 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/editor/organization-imports`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
           params: {
             dryRun: queryArg.dryRun,
           },
         }),
-        invalidatesTags: ['imports'],
+        invalidatesTags: ["imports"],
       }),
       listOrganizationImports: build.query<
         ListOrganizationImportsResponse,
@@ -477,13 +539,16 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['imports'],
+        providesTags: ["imports"],
       }),
-      getOrganizationImport: build.query<GetOrganizationImportResponse, GetOrganizationImportArgs>({
+      getOrganizationImport: build.query<
+        GetOrganizationImportResponse,
+        GetOrganizationImportArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/organization-imports/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['imports'],
+        providesTags: ["imports"],
       }),
       applyOrganizationImport: build.mutation<
         ApplyOrganizationImportResponse,
@@ -491,18 +556,21 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/editor/organization-imports/${encodeURIComponent(String(queryArg.id))}/apply`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['imports'],
+        invalidatesTags: ["imports"],
       }),
-      exportOrganizations: build.query<ExportOrganizationsResponse, ExportOrganizationsArgs>({
+      exportOrganizations: build.query<
+        ExportOrganizationsResponse,
+        ExportOrganizationsArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/organization-exports`,
           params: {
             format: queryArg.format,
           },
         }),
-        providesTags: ['imports'],
+        providesTags: ["imports"],
       }),
       getOrganizationTemplate: build.query<
         GetOrganizationTemplateResponse,
@@ -514,9 +582,12 @@ const injectedRtkApi = api
             format: queryArg.format,
           },
         }),
-        providesTags: ['imports'],
+        providesTags: ["imports"],
       }),
-      listModerationMedia: build.query<ListModerationMediaResponse, ListModerationMediaArgs>({
+      listModerationMedia: build.query<
+        ListModerationMediaResponse,
+        ListModerationMediaArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/moderation/media`,
           params: {
@@ -525,15 +596,15 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ['media'],
+        providesTags: ["media"],
       }),
       moderateMedia: build.mutation<ModerateMediaResponse, ModerateMediaArgs>({
         query: (queryArg) => ({
           url: `/editor/moderation/media/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.mediaDecision,
         }),
-        invalidatesTags: ['media', 'summary'],
+        invalidatesTags: ["media", "summary"],
       }),
       listEditorNews: build.query<ListEditorNewsResponse, ListEditorNewsArgs>({
         query: (queryArg) => ({
@@ -545,55 +616,67 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['news'],
+        providesTags: ["news"],
       }),
       createArticle: build.mutation<CreateArticleResponse, CreateArticleArgs>({
         query: (queryArg) => ({
           url: `/editor/news`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newsCreate,
         }),
-        invalidatesTags: ['news', 'summary'],
+        invalidatesTags: ["news", "summary"],
       }),
-      getEditorArticle: build.query<GetEditorArticleResponse, GetEditorArticleArgs>({
+      getEditorArticle: build.query<
+        GetEditorArticleResponse,
+        GetEditorArticleArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/news/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['news'],
+        providesTags: ["news"],
       }),
       updateArticle: build.mutation<UpdateArticleResponse, UpdateArticleArgs>({
         query: (queryArg) => ({
           url: `/editor/news/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.newsUpdate,
         }),
-        invalidatesTags: ['news', 'summary'],
+        invalidatesTags: ["news", "summary"],
       }),
       deleteArticle: build.mutation<DeleteArticleResponse, DeleteArticleArgs>({
         query: (queryArg) => ({
           url: `/editor/news/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['news', 'summary'],
+        invalidatesTags: ["news", "summary"],
       }),
-      listEditorOfficeRates: build.query<ListEditorOfficeRatesResponse, ListEditorOfficeRatesArgs>({
+      listEditorOfficeRates: build.query<
+        ListEditorOfficeRatesResponse,
+        ListEditorOfficeRatesArgs
+      >({
         query: () => ({ url: `/editor/office-rates` }),
-        providesTags: ['officeRates'],
+        providesTags: ["officeRates"],
       }),
-      saveOfficeRates: build.mutation<SaveOfficeRatesResponse, SaveOfficeRatesArgs>({
+      saveOfficeRates: build.mutation<
+        SaveOfficeRatesResponse,
+        SaveOfficeRatesArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/office-rates`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.officeRateBatch,
         }),
-        invalidatesTags: ['officeRates', 'summary'],
+        invalidatesTags: ["officeRates", "summary"],
       }),
-      deleteOfficeRate: build.mutation<DeleteOfficeRateResponse, DeleteOfficeRateArgs>({
+      deleteOfficeRate: build.mutation<
+        DeleteOfficeRateResponse,
+        DeleteOfficeRateArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/office-rates/${encodeURIComponent(String(queryArg.organizationId))}/${encodeURIComponent(String(queryArg.currency))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['officeRates', 'summary'],
+        invalidatesTags: ["officeRates", "summary"],
       }),
       listEditorOrganizations: build.query<
         ListEditorOrganizationsResponse,
@@ -608,65 +691,80 @@ const injectedRtkApi = api
             isArchived: queryArg.isArchived,
           },
         }),
-        providesTags: ['organizations'],
+        providesTags: ["organizations"],
       }),
-      createOrganization: build.mutation<CreateOrganizationResponse, CreateOrganizationArgs>({
+      createOrganization: build.mutation<
+        CreateOrganizationResponse,
+        CreateOrganizationArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/organizations`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.organizationCreate,
         }),
         invalidatesTags: [
-          'organizations',
-          'categories',
-          'tags',
-          'favorites',
-          'reviews',
-          'officeRates',
-          'events',
-          'summary',
+          "organizations",
+          "categories",
+          "tags",
+          "favorites",
+          "reviews",
+          "officeRates",
+          "events",
+          "summary",
         ],
       }),
-      getEditorOrganization: build.query<GetEditorOrganizationResponse, GetEditorOrganizationArgs>({
+      getEditorOrganization: build.query<
+        GetEditorOrganizationResponse,
+        GetEditorOrganizationArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/organizations/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['organizations'],
+        providesTags: ["organizations"],
       }),
-      updateOrganization: build.mutation<UpdateOrganizationResponse, UpdateOrganizationArgs>({
+      updateOrganization: build.mutation<
+        UpdateOrganizationResponse,
+        UpdateOrganizationArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/organizations/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.organizationUpdate,
         }),
         invalidatesTags: [
-          'organizations',
-          'categories',
-          'tags',
-          'favorites',
-          'reviews',
-          'officeRates',
-          'events',
-          'summary',
+          "organizations",
+          "categories",
+          "tags",
+          "favorites",
+          "reviews",
+          "officeRates",
+          "events",
+          "summary",
         ],
       }),
-      deleteOrganization: build.mutation<DeleteOrganizationResponse, DeleteOrganizationArgs>({
+      deleteOrganization: build.mutation<
+        DeleteOrganizationResponse,
+        DeleteOrganizationArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/organizations/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
         invalidatesTags: [
-          'organizations',
-          'categories',
-          'tags',
-          'favorites',
-          'reviews',
-          'officeRates',
-          'events',
-          'summary',
+          "organizations",
+          "categories",
+          "tags",
+          "favorites",
+          "reviews",
+          "officeRates",
+          "events",
+          "summary",
         ],
       }),
-      listModeratedReviews: build.query<ListModeratedReviewsResponse, ListModeratedReviewsArgs>({
+      listModeratedReviews: build.query<
+        ListModeratedReviewsResponse,
+        ListModeratedReviewsArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/moderation/reviews`,
           params: {
@@ -675,15 +773,18 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ['reviews'],
+        providesTags: ["reviews"],
       }),
-      moderateReview: build.mutation<ModerateReviewResponse, ModerateReviewArgs>({
+      moderateReview: build.mutation<
+        ModerateReviewResponse,
+        ModerateReviewArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/moderation/reviews/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.reviewDecision,
         }),
-        invalidatesTags: ['reviews', 'organizations', 'favorites', 'summary'],
+        invalidatesTags: ["reviews", "organizations", "favorites", "summary"],
       }),
       listUsers: build.query<ListUsersResponse, ListUsersArgs>({
         query: (queryArg) => ({
@@ -694,21 +795,24 @@ const injectedRtkApi = api
             suspended: queryArg.suspended,
           },
         }),
-        providesTags: ['account'],
+        providesTags: ["account"],
       }),
       suspendUser: build.mutation<SuspendUserResponse, SuspendUserArgs>({
         query: (queryArg) => ({
           url: `/editor/users/${encodeURIComponent(String(queryArg.id))}/suspension`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['account', 'media', 'reviews'],
+        invalidatesTags: ["account", "media", "reviews"],
       }),
-      liftSuspension: build.mutation<LiftSuspensionResponse, LiftSuspensionArgs>({
+      liftSuspension: build.mutation<
+        LiftSuspensionResponse,
+        LiftSuspensionArgs
+      >({
         query: (queryArg) => ({
           url: `/editor/users/${encodeURIComponent(String(queryArg.id))}/suspension`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['account', 'media', 'reviews'],
+        invalidatesTags: ["account", "media", "reviews"],
       }),
       listEditorTags: build.query<ListEditorTagsResponse, ListEditorTagsArgs>({
         query: (queryArg) => ({
@@ -719,56 +823,59 @@ const injectedRtkApi = api
             q: queryArg.q,
           },
         }),
-        providesTags: ['tags'],
+        providesTags: ["tags"],
       }),
       createTag: build.mutation<CreateTagResponse, CreateTagArgs>({
         query: (queryArg) => ({
           url: `/editor/tags`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.tagCreate,
         }),
-        invalidatesTags: ['tags'],
+        invalidatesTags: ["tags"],
       }),
       getEditorTag: build.query<GetEditorTagResponse, GetEditorTagArgs>({
         query: (queryArg) => ({
           url: `/editor/tags/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['tags'],
+        providesTags: ["tags"],
       }),
       renameTag: build.mutation<RenameTagResponse, RenameTagArgs>({
         query: (queryArg) => ({
           url: `/editor/tags/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.tagUpdate,
         }),
-        invalidatesTags: ['tags', 'organizations'],
+        invalidatesTags: ["tags", "organizations"],
       }),
       deleteTag: build.mutation<DeleteTagResponse, DeleteTagArgs>({
         query: (queryArg) => ({
           url: `/editor/tags/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['tags', 'organizations'],
+        invalidatesTags: ["tags", "organizations"],
       }),
       mergeTag: build.mutation<MergeTagResponse, MergeTagArgs>({
         query: (queryArg) => ({
           url: `/editor/tags/${encodeURIComponent(String(queryArg.id))}/merge`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.tagMerge,
         }),
-        invalidatesTags: ['tags', 'organizations'],
+        invalidatesTags: ["tags", "organizations"],
       }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
-export type CheckLivenessResponse = /** status 200 Successful Response */ Health;
+export type CheckLivenessResponse =
+  /** status 200 Successful Response */ Health;
 export type CheckLivenessArgs = void;
-export type CheckReadinessResponse = /** status 200 Successful Response */ Health;
+export type CheckReadinessResponse =
+  /** status 200 Successful Response */ Health;
 export type CheckReadinessArgs = void;
 export type GetConfigResponse = /** status 200 Successful Response */ AppConfig;
 export type GetConfigArgs = void;
-export type SearchOrganizationsResponse = /** status 200 Successful Response */ SearchPage;
+export type SearchOrganizationsResponse =
+  /** status 200 Successful Response */ SearchPage;
 export type SearchOrganizationsArgs = {
   cursor?: string | null;
   limit?: number;
@@ -795,11 +902,18 @@ export type ListPinsArgs = {
 };
 export type GetAccountResponse = /** status 200 Successful Response */ Account;
 export type GetAccountArgs = void;
-export type UpdateAccountResponse = /** status 200 Successful Response */ Account;
+export type DeleteAccountResponse = unknown;
+export type DeleteAccountArgs = void;
+export type UpdateAccountResponse =
+  /** status 200 Successful Response */ Account;
 export type UpdateAccountArgs = {
   accountUpdate: AccountUpdate;
 };
-export type ListAlertsResponse = /** status 200 Successful Response */ PageAlert;
+export type GetAccountSummaryResponse =
+  /** status 200 Successful Response */ AccountSummary;
+export type GetAccountSummaryArgs = void;
+export type ListAlertsResponse =
+  /** status 200 Successful Response */ PageAlert;
 export type ListAlertsArgs = void;
 export type SaveAlertResponse = /** status 200 Successful Response */ Alert;
 export type SaveAlertArgs = {
@@ -810,17 +924,20 @@ export type DeleteAlertResponse = unknown;
 export type DeleteAlertArgs = {
   id: string;
 };
-export type RequestCodeResponse = /** status 202 Successful Response */ CodeDelivery;
+export type RequestCodeResponse =
+  /** status 202 Successful Response */ CodeDelivery;
 export type RequestCodeArgs = {
   codeRequest: CodeRequest;
 };
-export type CreateSessionResponse = /** status 201 Successful Response */ Session;
+export type CreateSessionResponse =
+  /** status 201 Successful Response */ Session;
 export type CreateSessionArgs = {
   signInRequest: SignInRequest;
 };
 export type DeleteSessionResponse = unknown;
 export type DeleteSessionArgs = void;
-export type ListBlocksResponse = /** status 200 Successful Response */ PageBlockedUser;
+export type ListBlocksResponse =
+  /** status 200 Successful Response */ PageBlockedUser;
 export type ListBlocksArgs = {
   cursor?: string | null;
   limit?: number;
@@ -833,20 +950,24 @@ export type UnblockUserResponse = unknown;
 export type UnblockUserArgs = {
   userId: string;
 };
-export type ListCategoriesResponse = /** status 200 Successful Response */ PageCategoryItem;
+export type ListCategoriesResponse =
+  /** status 200 Successful Response */ PageCategoryItem;
 export type ListCategoriesArgs = void;
-export type ListEventsResponse = /** status 200 Successful Response */ PageEventSummary;
+export type ListEventsResponse =
+  /** status 200 Successful Response */ PageEventSummary;
 export type ListEventsArgs = {
   cursor?: string | null;
   limit?: number;
   category?: EventCategory | null;
   period?: EventPeriod;
 };
-export type GetEventResponse = /** status 200 Successful Response */ EventDetail;
+export type GetEventResponse =
+  /** status 200 Successful Response */ EventDetail;
 export type GetEventArgs = {
   id: string;
 };
-export type ListFavoritesResponse = /** status 200 Successful Response */ PageFavoriteOrganization;
+export type ListFavoritesResponse =
+  /** status 200 Successful Response */ PageFavoriteOrganization;
 export type ListFavoritesArgs = {
   cursor?: string | null;
   limit?: number;
@@ -859,20 +980,23 @@ export type RemoveFavoriteResponse = unknown;
 export type RemoveFavoriteArgs = {
   organizationId: string;
 };
-export type ListMediaResponse = /** status 200 Successful Response */ PagePublicMedia;
+export type ListMediaResponse =
+  /** status 200 Successful Response */ PagePublicMedia;
 export type ListMediaArgs = {
   cursor?: string | null;
   limit?: number;
 };
-export type UploadMediaResponse = /** status 201 Successful Response */ OwnMedia;
+export type UploadMediaResponse =
+  /** status 201 Successful Response */ OwnMedia;
 export type UploadMediaArgs = {
-  'Idempotency-Key'?: string | null;
+  "Idempotency-Key"?: string | null;
   body: {
     file: Blob;
     caption?: string;
   };
 };
-export type ListMyMediaResponse = /** status 200 Successful Response */ PageOwnMedia;
+export type ListMyMediaResponse =
+  /** status 200 Successful Response */ PageOwnMedia;
 export type ListMyMediaArgs = {
   cursor?: string | null;
   limit?: number;
@@ -885,17 +1009,20 @@ export type ReportMediaResponse = unknown;
 export type ReportMediaArgs = {
   id: string;
 };
-export type ListNewsResponse = /** status 200 Successful Response */ PageNewsSummary;
+export type ListNewsResponse =
+  /** status 200 Successful Response */ PageNewsSummary;
 export type ListNewsArgs = {
   cursor?: string | null;
   limit?: number;
   scope?: NewsScope | null;
 };
-export type GetArticleResponse = /** status 200 Successful Response */ NewsArticle;
+export type GetArticleResponse =
+  /** status 200 Successful Response */ NewsArticle;
 export type GetArticleArgs = {
   id: string;
 };
-export type ListOfficeRatesResponse = /** status 200 Successful Response */ OfficeRanking;
+export type ListOfficeRatesResponse =
+  /** status 200 Successful Response */ OfficeRanking;
 export type ListOfficeRatesArgs = {
   currency?: OfficeCurrency;
   sort?: OfficeSort;
@@ -908,35 +1035,42 @@ export type ListOrganizationRatesResponse =
 export type ListOrganizationRatesArgs = {
   id: string;
 };
-export type ListOfficialRatesResponse = /** status 200 Successful Response */ PageOfficialRateItem;
+export type ListOfficialRatesResponse =
+  /** status 200 Successful Response */ PageOfficialRateItem;
 export type ListOfficialRatesArgs = {
   /** ISO codes to keep; empty keeps all. */
   currencies?: string[];
 };
-export type GetOrganizationResponse = /** status 200 Successful Response */ OrganizationDetail;
+export type GetOrganizationResponse =
+  /** status 200 Successful Response */ OrganizationDetail;
 export type GetOrganizationArgs = {
   id: string;
 };
-export type ListQuotesResponse = /** status 200 Successful Response */ PageQuote;
+export type ListQuotesResponse =
+  /** status 200 Successful Response */ PageQuote;
 export type ListQuotesArgs = void;
-export type GetQuoteHistoryResponse = /** status 200 Successful Response */ QuoteHistory;
+export type GetQuoteHistoryResponse =
+  /** status 200 Successful Response */ QuoteHistory;
 export type GetQuoteHistoryArgs = {
   symbol: QuoteSymbol;
   range?: HistoryRange;
 };
-export type ListOrganizationReviewsResponse = /** status 200 Successful Response */ PageReviewItem;
+export type ListOrganizationReviewsResponse =
+  /** status 200 Successful Response */ PageReviewItem;
 export type ListOrganizationReviewsArgs = {
   id: string;
   cursor?: string | null;
   limit?: number;
 };
-export type ListOwnReviewsResponse = /** status 200 Successful Response */ PageOwnReview;
+export type ListOwnReviewsResponse =
+  /** status 200 Successful Response */ PageOwnReview;
 export type ListOwnReviewsArgs = {
   cursor?: string | null;
   limit?: number;
   organizationId?: string | null;
 };
-export type SaveReviewResponse = /** status 200 Successful Response */ OwnReview;
+export type SaveReviewResponse =
+  /** status 200 Successful Response */ OwnReview;
 export type SaveReviewArgs = {
   reviewInput: ReviewInput;
 };
@@ -948,23 +1082,28 @@ export type ReportReviewResponse = unknown;
 export type ReportReviewArgs = {
   id: string;
 };
-export type ListTagsResponse = /** status 200 Successful Response */ PageTagItem;
+export type ListTagsResponse =
+  /** status 200 Successful Response */ PageTagItem;
 export type ListTagsArgs = {
   cursor?: string | null;
   limit?: number;
   q?: string;
 };
-export type ListEditorCategoriesResponse = /** status 200 Successful Response */ PageEditorCategory;
+export type ListEditorCategoriesResponse =
+  /** status 200 Successful Response */ PageEditorCategory;
 export type ListEditorCategoriesArgs = void;
-export type CreateCategoryResponse = /** status 201 Successful Response */ EditorCategory;
+export type CreateCategoryResponse =
+  /** status 201 Successful Response */ EditorCategory;
 export type CreateCategoryArgs = {
   categoryCreate: CategoryCreate;
 };
-export type GetEditorCategoryResponse = /** status 200 Successful Response */ EditorCategory;
+export type GetEditorCategoryResponse =
+  /** status 200 Successful Response */ EditorCategory;
 export type GetEditorCategoryArgs = {
   id: string;
 };
-export type UpdateCategoryResponse = /** status 200 Successful Response */ EditorCategory;
+export type UpdateCategoryResponse =
+  /** status 200 Successful Response */ EditorCategory;
 export type UpdateCategoryArgs = {
   id: string;
   categoryUpdate: CategoryUpdate;
@@ -973,28 +1112,36 @@ export type DeleteCategoryResponse = unknown;
 export type DeleteCategoryArgs = {
   id: string;
 };
-export type UploadCoverResponse = /** status 201 Successful Response */ CoverImage;
+export type UploadCoverResponse =
+  /** status 201 Successful Response */ CoverImage;
 export type UploadCoverArgs = {
   body: {
     file: Blob;
   };
 };
-export type ListEditorEventsResponse = /** status 200 Successful Response */ PageEditorEventSummary;
+export type GetEditorSummaryResponse =
+  /** status 200 Successful Response */ EditorSummary;
+export type GetEditorSummaryArgs = void;
+export type ListEditorEventsResponse =
+  /** status 200 Successful Response */ PageEditorEventSummary;
 export type ListEditorEventsArgs = {
   cursor?: string | null;
   limit?: number;
   status?: EventStatus | null;
   q?: string;
 };
-export type CreateEventResponse = /** status 201 Successful Response */ EditorEvent;
+export type CreateEventResponse =
+  /** status 201 Successful Response */ EditorEvent;
 export type CreateEventArgs = {
   eventCreate: EventCreate;
 };
-export type GetEditorEventResponse = /** status 200 Successful Response */ EditorEvent;
+export type GetEditorEventResponse =
+  /** status 200 Successful Response */ EditorEvent;
 export type GetEditorEventArgs = {
   id: string;
 };
-export type UpdateEventResponse = /** status 200 Successful Response */ EditorEvent;
+export type UpdateEventResponse =
+  /** status 200 Successful Response */ EditorEvent;
 export type UpdateEventArgs = {
   id: string;
   eventUpdate: EventUpdate;
@@ -1003,7 +1150,8 @@ export type DeleteEventResponse = unknown;
 export type DeleteEventArgs = {
   id: string;
 };
-export type GeocodeAddressResponse = /** status 200 Successful Response */ GeocodeResults;
+export type GeocodeAddressResponse =
+  /** status 200 Successful Response */ GeocodeResults;
 export type GeocodeAddressArgs = {
   address: string;
 };
@@ -1031,42 +1179,50 @@ export type ApplyOrganizationImportResponse =
 export type ApplyOrganizationImportArgs = {
   id: string;
 };
-export type ExportOrganizationsResponse = /** status 200 Successful Response */ Blob;
+export type ExportOrganizationsResponse =
+  /** status 200 Successful Response */ Blob;
 export type ExportOrganizationsArgs = {
   format?: ExportFormat;
 };
-export type GetOrganizationTemplateResponse = /** status 200 Successful Response */ Blob;
+export type GetOrganizationTemplateResponse =
+  /** status 200 Successful Response */ Blob;
 export type GetOrganizationTemplateArgs = {
   format?: ExportFormat;
 };
-export type ListModerationMediaResponse = /** status 200 Successful Response */ PageModeratedMedia;
+export type ListModerationMediaResponse =
+  /** status 200 Successful Response */ PageModeratedMedia;
 export type ListModerationMediaArgs = {
   cursor?: string | null;
   limit?: number;
   /** By default, pending and reported items. */
   status?: MediaModerationFilter | null;
 };
-export type ModerateMediaResponse = /** status 200 Successful Response */ ModeratedMedia;
+export type ModerateMediaResponse =
+  /** status 200 Successful Response */ ModeratedMedia;
 export type ModerateMediaArgs = {
   id: string;
   mediaDecision: MediaDecision;
 };
-export type ListEditorNewsResponse = /** status 200 Successful Response */ PageEditorNewsSummary;
+export type ListEditorNewsResponse =
+  /** status 200 Successful Response */ PageEditorNewsSummary;
 export type ListEditorNewsArgs = {
   cursor?: string | null;
   limit?: number;
   status?: NewsStatus | null;
   q?: string;
 };
-export type CreateArticleResponse = /** status 201 Successful Response */ EditorNewsArticle;
+export type CreateArticleResponse =
+  /** status 201 Successful Response */ EditorNewsArticle;
 export type CreateArticleArgs = {
   newsCreate: NewsCreate;
 };
-export type GetEditorArticleResponse = /** status 200 Successful Response */ EditorNewsArticle;
+export type GetEditorArticleResponse =
+  /** status 200 Successful Response */ EditorNewsArticle;
 export type GetEditorArticleArgs = {
   id: string;
 };
-export type UpdateArticleResponse = /** status 200 Successful Response */ EditorNewsArticle;
+export type UpdateArticleResponse =
+  /** status 200 Successful Response */ EditorNewsArticle;
 export type UpdateArticleArgs = {
   id: string;
   newsUpdate: NewsUpdate;
@@ -1078,7 +1234,8 @@ export type DeleteArticleArgs = {
 export type ListEditorOfficeRatesResponse =
   /** status 200 Successful Response */ PageEditorOfficeRate;
 export type ListEditorOfficeRatesArgs = void;
-export type SaveOfficeRatesResponse = /** status 200 Successful Response */ PageEditorOfficeRate;
+export type SaveOfficeRatesResponse =
+  /** status 200 Successful Response */ PageEditorOfficeRate;
 export type SaveOfficeRatesArgs = {
   officeRateBatch: OfficeRateBatch;
 };
@@ -1095,7 +1252,8 @@ export type ListEditorOrganizationsArgs = {
   q?: string;
   isArchived?: boolean;
 };
-export type CreateOrganizationResponse = /** status 201 Successful Response */ EditorOrganization;
+export type CreateOrganizationResponse =
+  /** status 201 Successful Response */ EditorOrganization;
 export type CreateOrganizationArgs = {
   organizationCreate: OrganizationCreate;
 };
@@ -1104,7 +1262,8 @@ export type GetEditorOrganizationResponse =
 export type GetEditorOrganizationArgs = {
   id: string;
 };
-export type UpdateOrganizationResponse = /** status 200 Successful Response */ EditorOrganization;
+export type UpdateOrganizationResponse =
+  /** status 200 Successful Response */ EditorOrganization;
 export type UpdateOrganizationArgs = {
   id: string;
   organizationUpdate: OrganizationUpdate;
@@ -1120,12 +1279,14 @@ export type ListModeratedReviewsArgs = {
   limit?: number;
   status?: ReviewStatus;
 };
-export type ModerateReviewResponse = /** status 200 Successful Response */ ModeratedReview;
+export type ModerateReviewResponse =
+  /** status 200 Successful Response */ ModeratedReview;
 export type ModerateReviewArgs = {
   id: string;
   reviewDecision: ReviewDecision;
 };
-export type ListUsersResponse = /** status 200 Successful Response */ PageModeratedUser;
+export type ListUsersResponse =
+  /** status 200 Successful Response */ PageModeratedUser;
 export type ListUsersArgs = {
   cursor?: string | null;
   limit?: number;
@@ -1139,7 +1300,8 @@ export type LiftSuspensionResponse = unknown;
 export type LiftSuspensionArgs = {
   id: string;
 };
-export type ListEditorTagsResponse = /** status 200 Successful Response */ PageEditorTag;
+export type ListEditorTagsResponse =
+  /** status 200 Successful Response */ PageEditorTag;
 export type ListEditorTagsArgs = {
   cursor?: string | null;
   limit?: number;
@@ -1149,7 +1311,8 @@ export type CreateTagResponse = /** status 201 Successful Response */ EditorTag;
 export type CreateTagArgs = {
   tagCreate: TagCreate;
 };
-export type GetEditorTagResponse = /** status 200 Successful Response */ EditorTag;
+export type GetEditorTagResponse =
+  /** status 200 Successful Response */ EditorTag;
 export type GetEditorTagArgs = {
   id: string;
 };
@@ -1168,7 +1331,7 @@ export type MergeTagArgs = {
   tagMerge: TagMerge;
 };
 export type Health = {
-  status: 'ok';
+  status: "ok";
 };
 export type ErrorResponse = {
   code: string;
@@ -1200,32 +1363,32 @@ export type AppConfig = {
   contactEmail: string;
 };
 export type CategoryIcon =
-  | 'pharmacy'
-  | 'clinic'
-  | 'dentist'
-  | 'food'
-  | 'cafe'
-  | 'bar'
-  | 'exchange'
-  | 'bank'
-  | 'shop'
-  | 'grocery'
-  | 'clothes'
-  | 'electronics'
-  | 'flowers'
-  | 'home'
-  | 'car'
-  | 'fuel'
-  | 'transport'
-  | 'beauty'
-  | 'education'
-  | 'sport'
-  | 'hotel'
-  | 'culture'
-  | 'leisure'
-  | 'government'
-  | 'service'
-  | 'other';
+  | "pharmacy"
+  | "clinic"
+  | "dentist"
+  | "food"
+  | "cafe"
+  | "bar"
+  | "exchange"
+  | "bank"
+  | "shop"
+  | "grocery"
+  | "clothes"
+  | "electronics"
+  | "flowers"
+  | "home"
+  | "car"
+  | "fuel"
+  | "transport"
+  | "beauty"
+  | "education"
+  | "sport"
+  | "hotel"
+  | "culture"
+  | "leisure"
+  | "government"
+  | "service"
+  | "other";
 export type CategorySummary = {
   id: string;
   nameRu: string;
@@ -1233,7 +1396,7 @@ export type CategorySummary = {
   /** The category's own icon, else the inherited one. */
   icon: CategoryIcon;
 };
-export type OpenState = 'open' | 'closed' | 'unknown';
+export type OpenState = "open" | "closed" | "unknown";
 export type OpenStatus = {
   state: OpenState;
   changesAt: string | null;
@@ -1259,8 +1422,8 @@ export type SearchPage = {
   /** The text searched for in place of `q`. */
   correctedQuery: string | null;
 };
-export type SearchMode = 'all' | 'name' | 'address' | 'category' | 'tags';
-export type SearchSort = 'rating' | 'distance';
+export type SearchMode = "all" | "name" | "address" | "category" | "tags";
+export type SearchSort = "rating" | "distance";
 export type Pin = {
   id: string;
   name: string;
@@ -1277,8 +1440,8 @@ export type PinPage = {
   /** The text searched for in place of `q`. */
   correctedQuery: string | null;
 };
-export type Role = 'user' | 'editor';
-export type Language = 'ru' | 'kk';
+export type Role = "user" | "editor";
+export type Language = "ru" | "kk";
 export type Account = {
   id: string;
   email: string;
@@ -1294,8 +1457,15 @@ export type AccountUpdate = {
   language?: Language | null;
   pushToken?: string | null;
 };
-export type QuoteSymbol = 'USDKZT' | 'EURKZT' | 'RUBKZT' | 'BRENT' | 'XAU';
-export type AlertWindow = '1h' | '24h';
+export type AccountSummary = {
+  favoriteCount: number;
+  reviewCount: number;
+  mediaCount: number;
+  alertCount: number;
+  blockCount: number;
+};
+export type QuoteSymbol = "USDKZT" | "EURKZT" | "RUBKZT" | "BRENT" | "XAU";
+export type AlertWindow = "1h" | "24h";
 export type Alert = {
   id: string;
   symbol: QuoteSymbol;
@@ -1352,8 +1522,14 @@ export type PageCategoryItem = {
   nextCursor?: string | null;
 };
 export type EventCategory =
-  'cinema' | 'theatre' | 'exhibition' | 'gathering' | 'contest' | 'sport' | 'other';
-export type EventStatus = 'draft' | 'published' | 'cancelled';
+  | "cinema"
+  | "theatre"
+  | "exhibition"
+  | "gathering"
+  | "contest"
+  | "sport"
+  | "other";
+export type EventStatus = "draft" | "published" | "cancelled";
 export type EventSummary = {
   id: string;
   title: string;
@@ -1373,7 +1549,7 @@ export type PageEventSummary = {
   items: EventSummary[];
   nextCursor?: string | null;
 };
-export type EventPeriod = 'today' | 'weekend' | 'any';
+export type EventPeriod = "today" | "weekend" | "any";
 export type EventDetail = {
   id: string;
   title: string;
@@ -1415,8 +1591,8 @@ export type PageFavoriteOrganization = {
   items: FavoriteOrganization[];
   nextCursor?: string | null;
 };
-export type MediaType = 'photo' | 'video';
-export type MediaStatus = 'pending' | 'approved' | 'rejected';
+export type MediaType = "photo" | "video";
+export type MediaStatus = "pending" | "approved" | "rejected";
 export type PublicMedia = {
   id: string;
   userId: string;
@@ -1459,8 +1635,8 @@ export type PageOwnMedia = {
   items: OwnMedia[];
   nextCursor?: string | null;
 };
-export type NewsScope = 'city' | 'country';
-export type NewsStatus = 'draft' | 'published' | 'archived';
+export type NewsScope = "city" | "country";
+export type NewsStatus = "draft" | "published" | "archived";
 export type NewsSummary = {
   id: string;
   title: string;
@@ -1486,7 +1662,7 @@ export type NewsArticle = {
   bodyMd: string;
   publishedAt: string | null;
 };
-export type OfficeCurrency = 'USD' | 'EUR' | 'RUB';
+export type OfficeCurrency = "USD" | "EUR" | "RUB";
 export type RankedOffice = {
   organizationId: string;
   currency: OfficeCurrency;
@@ -1511,7 +1687,7 @@ export type OfficeRanking = {
   bestBuy?: string | null;
   bestSell?: string | null;
 };
-export type OfficeSort = 'bestBuy' | 'bestSell' | 'distance';
+export type OfficeSort = "bestBuy" | "bestSell" | "distance";
 export type OfficeRateItem = {
   organizationId: string;
   currency: OfficeCurrency;
@@ -1580,7 +1756,7 @@ export type OrganizationDetail = {
   /** Always false for a guest. */
   isFavorite: boolean;
 };
-export type QuoteUnit = 'KZT' | 'USD';
+export type QuoteUnit = "KZT" | "USD";
 export type Quote = {
   at: string;
   value: string;
@@ -1608,8 +1784,8 @@ export type QuoteHistory = {
   maximum?: string | null;
   changePct?: string | null;
 };
-export type HistoryRange = '1d' | '7d' | '30d';
-export type ReviewStatus = 'visible' | 'reported' | 'hidden';
+export type HistoryRange = "1d" | "7d" | "30d";
+export type ReviewStatus = "visible" | "reported" | "hidden";
 export type ReviewItem = {
   id: string;
   organizationId: string;
@@ -1687,6 +1863,15 @@ export type CoverImage = {
   url: string;
   thumbUrl: string;
 };
+export type EditorSummary = {
+  pendingMediaCount: number;
+  reportedMediaCount: number;
+  reportedReviewCount: number;
+  staleOfficeCount: number;
+  draftNewsCount: number;
+  draftEventCount: number;
+  untranslatedCategoryCount: number;
+};
 export type EditorEventSummary = {
   id: string;
   title: string;
@@ -1761,7 +1946,7 @@ export type EventUpdate = {
   status?: EventStatus;
   version: number;
 };
-export type Precision = 'house' | 'street';
+export type Precision = "house" | "street";
 export type GeocodeCandidate = {
   label: string;
   lat: number;
@@ -1773,8 +1958,8 @@ export type GeocodeResults = {
   nextCursor?: string | null;
   isAddressTableEmpty: boolean;
 };
-export type ImportStatus = 'pending' | 'running' | 'finished' | 'failed';
-export type Severity = 'error' | 'warning';
+export type ImportStatus = "pending" | "running" | "finished" | "failed";
+export type Severity = "error" | "warning";
 export type ImportIssue = {
   rowNumber: number;
   severity: Severity;
@@ -1815,7 +2000,7 @@ export type PageOrganizationImportSummary = {
   items: OrganizationImportSummary[];
   nextCursor?: string | null;
 };
-export type ExportFormat = 'xlsx' | 'csv';
+export type ExportFormat = "xlsx" | "csv";
 export type ModeratedMedia = {
   id: string;
   userId: string;
@@ -1840,9 +2025,10 @@ export type PageModeratedMedia = {
   items: ModeratedMedia[];
   nextCursor?: string | null;
 };
-export type MediaModerationFilter = 'pending' | 'reported' | 'approved' | 'rejected';
+export type MediaModerationFilter =
+  "pending" | "reported" | "approved" | "rejected";
 export type MediaDecision = {
-  status: 'approved' | 'rejected';
+  status: "approved" | "rejected";
   rejectReason?: string | null;
 };
 export type EditorNewsSummary = {
@@ -2014,7 +2200,7 @@ export type PageModeratedReview = {
   nextCursor?: string | null;
 };
 export type ReviewDecision = {
-  status: 'visible' | 'hidden';
+  status: "visible" | "hidden";
 };
 export type ModeratedUser = {
   id: string;
@@ -2054,7 +2240,9 @@ export const {
   useSearchOrganizationsQuery,
   useListPinsQuery,
   useGetAccountQuery,
+  useDeleteAccountMutation,
   useUpdateAccountMutation,
+  useGetAccountSummaryQuery,
   useListAlertsQuery,
   useSaveAlertMutation,
   useDeleteAlertMutation,
@@ -2095,6 +2283,7 @@ export const {
   useUpdateCategoryMutation,
   useDeleteCategoryMutation,
   useUploadCoverMutation,
+  useGetEditorSummaryQuery,
   useListEditorEventsQuery,
   useCreateEventMutation,
   useGetEditorEventQuery,
