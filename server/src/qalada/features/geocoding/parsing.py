@@ -33,7 +33,7 @@ NUMBER = re.compile(
     (?P<ordinal>\d+)(?:-(?:[ыои]?й|а?я|го|[іы]?н?ш[іы])|st|nd|rd|th)\b
     | (?P<house>
         \d+
-        (?:-?{LETTER}\b | {LETTER}(?=к\s?\d) | \s[абвгеa-e](?=\s*(?:$|[,/(])))?
+        (?:-?{LETTER}\b | {LETTER}(?=к\s?(?:\d|{LETTER}\b)) | \s[абвгеa-e](?=\s*(?:$|[,/(])))?
         (?:\s?[/\\]\s?(?:\d+(?:{LETTER}\b)? | {LETTER}\b))?
       )
       (?:,?\s?(?:корпус|корп|к|блок|строение|стр|ст)\.?\s?(?P<building>\d+|{LETTER}\d*)\b)?

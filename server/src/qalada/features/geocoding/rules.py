@@ -28,8 +28,9 @@ class House:
 
     @classmethod
     def parse(cls, label: str, lat: float, lng: float) -> Self:
-        numbers = (token.text for token in parse_address(label) if token.kind is TokenKind.NUMBER)
-        number = next(numbers, "")
+        tokens = parse_address(label)
+        # A label such as `С2` is not house 2.
+        number = tokens[0].text if tokens and tokens[0].kind is TokenKind.NUMBER else ""
         return cls(label, number, parse_base_number(number), lat, lng)
 
 

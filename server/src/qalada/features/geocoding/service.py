@@ -64,7 +64,7 @@ class Geocoder:
 
     @property
     def is_empty(self) -> bool:
-        return not self.street_index.names_by_head_word
+        return not self.street_index.words
 
     async def find_locations(self, connection: AsyncConnection, address: str) -> list[Location]:
         """Return the locations that `address` may refer to, best first."""

@@ -12,6 +12,9 @@ from qalada.features.geocoding.parsing import Token, TokenKind, parse_address
 
 MIN_SIMILARITY = 0.75
 MIN_FUZZY_WORD_LENGTH = 5
+MIN_PREFIX_LENGTH = 3
+PREFIX_SIMILARITY = 0.85
+MISSING_HEAD_SIMILARITY = 0.55
 MAX_MATCH_COUNT = 8
 
 EXTRA_WORD_BONUS = 0.3
@@ -20,7 +23,8 @@ STREET_TYPE_BONUS = 0.1
 HOUSE_NUMBER_BONUS = 0.3
 DISSIMILARITY_PENALTY = 2
 
-TITLES = {token.text for token in parse_address("батыр хан би ақын жырау ана ата баба сал сері")}
+TITLE_SPELLINGS = "батыр хан ханов хандар хандары би ақын жырау ана ата баба сал сері"
+TITLES = {token.text for token in parse_address(TITLE_SPELLINGS)}
 
 
 @dataclass(frozen=True)
@@ -33,7 +37,7 @@ class StreetName:
 
     @property
     def head_word(self) -> str:
-        """The word that an address cannot omit: people drop a first name, but not a surname."""
+        """The word that identifies the street: the surname, in a street named after a person."""
         return next((word for word in reversed(self.words) if word not in TITLES), self.words[-1])
 
 
@@ -48,41 +52,43 @@ class StreetMatch:
 class StreetIndex:
     def __init__(self, streets: Sequence[Sequence[str]]) -> None:
         """Each item of `streets` holds the name of a street, then its aliases."""
-        self.names_by_head_word: dict[str, list[StreetName]] = defaultdict(list)
+        self.names_by_word: dict[str, list[StreetName]] = defaultdict(list)
         for spellings in streets:
             for spelling in spellings:
                 tokens = parse_address(spelling)
                 types = {token.text for token in tokens if token.kind is TokenKind.STREET_TYPE}
                 if words := [token.text for token in tokens if token.text not in types]:
                     name = StreetName(spellings[0], frozenset(types), tuple(words))
-                    self.names_by_head_word[name.head_word].append(name)
-        self.head_words = list(self.names_by_head_word)
+                    for word in {name.head_word, *filter(is_distinctive, words)}:
+                        self.names_by_word[word].append(name)
+        self.words = sorted(self.names_by_word)
 
     def find_matches(self, tokens: list[Token]) -> list[StreetMatch]:
         """Return the best match of each street that `tokens` name, best first."""
-        matches = [
-            match
-            for head_word in self.find_head_words(tokens)
-            for name in self.names_by_head_word[head_word]
-            if (match := match_street_name(name, tokens))
-        ]
+        names = {name for word in self.find_words(tokens) for name in self.names_by_word[word]}
+        matches = [match for name in names if (match := match_street_name(name, tokens))]
         best_matches: dict[str, StreetMatch] = {}
-        for match in sorted(matches, key=lambda match: (-match.score, match.street)):
+        for match in sorted(
+            matches, key=lambda item: (-item.score, not item.is_exact, item.street)
+        ):
             best_matches.setdefault(match.street, match)
         return list(best_matches.values())[:MAX_MATCH_COUNT]
 
-    def find_head_words(self, tokens: list[Token]) -> set[str]:
-        return {
-            head_word
+    def find_words(self, tokens: list[Token]) -> set[str]:
+        similar_words = {
+            word
             for token in tokens
-            for head_word, _score, _index in process.extract(
+            for word, _score, _index in process.extract(
                 token.text,
-                self.head_words,
+                self.words,
                 scorer=OSA.normalized_similarity,
                 score_cutoff=MIN_SIMILARITY,
                 limit=None,
             )
         }
+        if tokens and tokens[-1].kind is TokenKind.WORD:
+            similar_words.update(word for word in self.words if is_typed_prefix(word, tokens[-1]))
+        return similar_words
 
 
 @lru_cache(maxsize=1)
@@ -90,9 +96,20 @@ def build_street_index(streets: tuple[tuple[str, ...], ...]) -> StreetIndex:
     return StreetIndex(streets)
 
 
-def compute_similarity(word: str, token: Token) -> float:
+def is_distinctive(word: str) -> bool:
+    return word.isalpha() and len(word) >= MIN_FUZZY_WORD_LENGTH and word not in TITLES
+
+
+def is_typed_prefix(word: str, last_token: Token) -> bool:
+    is_long_word = last_token.kind is TokenKind.WORD and len(last_token.text) >= MIN_PREFIX_LENGTH
+    return is_long_word and word.startswith(last_token.text)
+
+
+def compute_similarity(word: str, token: Token, *, is_last: bool) -> float:
     if word == token.text:
         return 1
+    if is_last and is_typed_prefix(word, token):
+        return PREFIX_SIMILARITY
     if not word.isalpha() or min(len(word), len(token.text)) < MIN_FUZZY_WORD_LENGTH:
         return 0
     return OSA.normalized_similarity(word, token.text, score_cutoff=MIN_SIMILARITY)
@@ -103,24 +120,30 @@ def match_street_name(name: StreetName, tokens: list[Token]) -> StreetMatch | No
     head_similarity = 0.0
     for word in name.words:
         similarities = [
-            0 if index in similarity_by_index else compute_similarity(word, token)
+            compute_similarity(word, token, is_last=token is tokens[-1])
+            * (index not in similarity_by_index)
             for index, token in enumerate(tokens)
         ]
         if similarity := max(similarities):
             similarity_by_index[similarities.index(similarity)] = similarity
             if word == name.head_word:
                 head_similarity = similarity
-        elif word == name.head_word or not word.isalpha():
+        elif not word.isalpha():
             return None
+    if not similarity_by_index:
+        return None
     if not name.head_word.isalpha() and not is_numbered_street(name, tokens, similarity_by_index):
         return None
 
     house_number, is_adjacent = find_house_number(tokens, set(similarity_by_index))
     first_index, last_index = min(similarity_by_index), max(similarity_by_index)
+    # A first name matches alone in `Кажымукана 9`, but not in `Кажымукана Иванова 9`.
+    if not head_similarity and not is_adjacent and last_index < len(tokens) - 1:
+        return None
     neighbors = tokens[max(first_index - 1, 0) : last_index + 2]
     score = (
         1
-        - DISSIMILARITY_PENALTY * (1 - head_similarity)
+        - DISSIMILARITY_PENALTY * (1 - (head_similarity or MISSING_HEAD_SIMILARITY))
         + EXTRA_WORD_BONUS * (sum(similarity_by_index.values()) - head_similarity)
         - MISSING_WORD_PENALTY * (len(name.words) - len(similarity_by_index))
         + STREET_TYPE_BONUS * any(token.text in name.street_types for token in neighbors)

@@ -13,6 +13,7 @@ ESCAPED_FORMULA_START = re.compile(r"""(^|[;,\t\r\n])'(?=['"]*[=+\-@])""")
 
 DECIMAL_NUMBER = re.compile(r"[+-]?\d+([.,]\d+)?([eE][+-]?\d+)?")
 SCIENTIFIC_NUMBER = re.compile(r"(\d)[.,](\d+)[eE]\+(\d{1,2})")
+ZERO_FRACTION = re.compile(r"^(\d+)[.,]0{1,2}$")
 TRUE_WORDS = {"true", "1", "yes", "y", "да", "истина", "иә", "ия"}
 FALSE_WORDS = {"false", "0", "no", "n", "нет", "ложь", "жоқ", "жок"}
 
@@ -36,7 +37,7 @@ def restore_integer(text: str) -> str | None:
     """Undo a spreadsheet's number formatting of a phone or a code. None if it dropped digits."""
     match = SCIENTIFIC_NUMBER.fullmatch(text)
     if match is None:
-        return text
+        return ZERO_FRACTION.sub(r"\1", text)
     return match[1] + match[2] if len(match[2]) == int(match[3]) else None
 
 

@@ -24,6 +24,9 @@ WEEKLY_RULE = re.compile(
     r"(?P<closed>closed)?"
 )
 
+# With the space, `Su, Tu-Fr 11:00-19:00` would mean that Sunday is open all day.
+SPACED_DAY_LIST = re.compile(rf"(?<={'|'.join(DAY_NAMES)}|PH),\s+", re.IGNORECASE)
+
 # Minutes since the midnight that starts the day; the end may lie in the next day.
 Span = tuple[int, int]
 
@@ -33,7 +36,7 @@ def parse_hours(text: str) -> tuple[OpeningInterval, ...]:
     """Return the schedule in `text`; it is empty if `text` is unreadable or not weekly."""
     if len(text) > MAX_TEXT_LENGTH:
         return ()
-    expression = parse_expression(text.rstrip("; ")) or parse_expression(
+    expression = parse_expression(SPACED_DAY_LIST.sub(",", text).rstrip("; ")) or parse_expression(
         translate_written_hours(text)
     )
     if expression is None:

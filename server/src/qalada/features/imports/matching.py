@@ -72,6 +72,8 @@ class StoredOrganizations:
                 for record in records
                 if not record.external_id and record.id not in self.row_numbers_by_id
             ]
+            if not records and self.records_by_key[row.name_address_key]:
+                row.warnings.append(messages.POSSIBLE_DUPLICATE)
         if len(records) > 1:
             raise FieldValueError(messages.AMBIGUOUS_ROW)
         return records[0] if records else None

@@ -106,7 +106,7 @@ def add_phones(parsed: ParsedRow, text: str) -> None:
         return
     for phone in parse_list(number_text, ";,/"):
         try:
-            normalized_phone = normalize_phone(phone.removesuffix(".0"))
+            normalized_phone = normalize_phone(phone)
         except FieldValueError:
             parsed.add_warning(messages.SKIPPED_PHONE, phone)
         else:

@@ -1,21 +1,23 @@
-"""Translates opening hours written in Russian or Kazakh into OpenStreetMap syntax."""
+"""Translates opening hours as people write them into OpenStreetMap syntax."""
 
 import re
 from dataclasses import dataclass, field
-from itertools import pairwise
 
 DAY_PATTERNS = {
-    "Mo": "понедельник[ау]?|пон|пнд?|дүйсенбі|дс",
-    "Tu": "вторник[ау]?|втр?|сейсенбі|сс",
-    "We": "сред[аыу]|срд?|сәрсенбі",
-    "Th": "четверг[ау]?|чтв?|бейсенбі|бс",
-    "Fr": "пятниц[аыу]|птн?|жұма|жм",
-    "Sa": "суббот[аыу]|суб|сбт?|сенбі|сб|сн",
-    "Su": "воскресень[ея]|вос|вск?|жексенбі|жс",
+    "Mo": "понедельник[ау]?|пон|пнд?|дүйсенбі|дс|monday|mon?",
+    "Tu": "вторник[ау]?|втр?|сейсенбі|сс|tuesday|tue?",
+    "We": "сред[аыу]|срд?|сәрсенбі|wednesday|wed?",
+    "Th": "четверг[ау]?|чтв?|бейсенбі|бс|thursday|thu?",
+    "Fr": "пятниц[аыу]|птн?|жұма|жм|friday|fri?",
+    "Sa": "суббот[аыу]|суб|сбт?|сенбі|сн|saturday|sat?",
+    "Su": "воскресень[ея]|вос|вск?|жексенбі|жс|sunday|sun?",
 }
+HOUR = r"(2[0-4]|[01]?\d)(?:[:.-]([0-5]\d))?"
+
+# Replaced in this order, as whole words.
 PHRASES = {
-    r"без\s+(?:перерыв(?:а|ов)(?:\s+на\s+обед)?|обеда)|үзіліссіз": "",
-    r"ежедневно|каждый\s+день|(?:без|и)\s+выходных(?!\s*\d)|күн\s+сайын|демалыссыз": "Mo-Su",
+    r"(?:без\s+|(?<=выходных\s)и\s+)(?:перерыв(?:а|ов)(?:\s+на\s+обед)?|обеда)|үзіліссіз": "",
+    r"ежедневно|каждый\s+день|(?:без|и)\s+выходных|күн\s+сайын|демалыссыз": "Mo-Su",
     r"круглосуточно|24\s*часа|24/7|тәулік\s+бойы": "00:00-24:00",
     r"будние\s+дни|будни|будням|жұмыс\s+күндері": "Mo-Fr",
     r"выходн(?:ые|ым)(?:\s+дни)?(?=[\s:-]*\d)|демалыс\s+күндері(?=[\s:-]*\d)": "Sa-Su",
@@ -25,15 +27,12 @@ PHRASES = {
 }
 
 DASHES = str.maketrans("‐‑‒–—−", "------")
-TIME_RANGE = re.compile(
-    r"(?:\bс\s*)?\b(\d{1,2})(?:[:.-](\d\d))?\s*(?:-|до)\s*(\d{1,2})(?:[:.-](\d\d))?"
-    r"(?:\s*(?:часов|ч)\b)?"
-)
+TIME_RANGE = re.compile(rf"(?<!\d){HOUR}\s*(?:-|до)\s*{HOUR}(?!\d)(?:\s*(?:часов|ч)\b)?")
 DAY = "|".join(DAY_PATTERNS)
-DAY_RANGE = re.compile(rf"({DAY})\.?\s*(?:-|по)\s*({DAY})")
+DAY_RANGE = re.compile(rf"({DAY})[\s.]*(?:-|по)\s*({DAY})")
 TOKEN = re.compile(
     rf"(?P<days>(?:{DAY})(?:-(?:{DAY}))?)|(?P<times>\d\d:\d\d-\d\d:\d\d)|(?P<keyword>off|break)"
-    r"|(?P<separator>[;\n])|[\s,.:()-]|\b(?:с|со|в|по|и)\b|(?P<unknown>.)"
+    r"|(?P<separator>[;\n,])|[\s.:()-]|\b(?:с|со|в|по|и)\b|(?P<unknown>.)"
 )
 
 
@@ -41,36 +40,31 @@ TOKEN = re.compile(
 class Rule:
     days: list[str] = field(default_factory=list)
     times: list[str] = field(default_factory=list)
-    is_closed: bool = False
-    is_break: bool = False
-    starts_with_days: bool = False
+    keyword: str = ""
+    # The days follow their schedule, as in `9-18 пн-пт` or `выходной вс`.
+    has_trailing_days: bool = False
 
     @property
     def has_schedule(self) -> bool:
-        return bool(self.times) or self.is_closed
+        return bool(self.times) or self.keyword == "off"
 
     def format(self) -> str:
-        state = "off" if self.is_closed or self.is_break else ""
-        return f"{','.join(self.days)} {','.join(self.times)} {state}".strip()
+        parts = (",".join(self.days), ",".join(self.times), "off" if self.keyword else "")
+        return " ".join(part for part in parts if part)
 
 
 def translate_written_hours(text: str) -> str | None:
     """Return `text` in OpenStreetMap syntax, or None if any part of it is not understood."""
-    rules = [Rule()]
-    for token in TOKEN.finditer(translate_phrases(text)):
-        if token["unknown"]:
-            return None
-        if starts_new_rule(rules[-1], token):
-            rules.append(Rule())
-        add_token(rules[-1], token)
-    rules = [rule for rule in rules if rule != Rule()]
-    # A break applies to the days just before it: `пн-пт 9-18, обед 13-14; сб 10-15`.
-    for previous_rule, rule in pairwise(rules):
-        if rule.is_break and not rule.days and not previous_rule.is_closed:
-            rule.days = previous_rule.days
-    if not all(rule.has_schedule or rule.days == ["Mo-Su"] for rule in rules):
+    tokens = [token for token in TOKEN.finditer(translate_phrases(text)) if token.lastgroup]
+    if any(token["unknown"] for token in tokens):
         return None
-    return "; ".join(rule.format() for rule in rules if rule.has_schedule)
+    rules = group_rules(tokens)
+    assign_break_days(rules)
+    # A later rule without days would replace everything before it.
+    is_complete = all(rule.has_schedule for rule in rules) and all(
+        rule.days or rule.keyword == "break" for rule in rules[1:]
+    )
+    return "; ".join(rule.format() for rule in rules) if is_complete else None
 
 
 def translate_phrases(text: str) -> str:
@@ -85,21 +79,44 @@ def format_time_range(match: re.Match[str]) -> str:
     return f" {open_hour:0>2}:{open_minute}-{close_hour:0>2}:{close_minute} "
 
 
-def starts_new_rule(rule: Rule, token: re.Match[str]) -> bool:
-    """Days may come before their times or after them, as in `9-18 пн-пт`."""
-    if token["days"]:
-        return rule.has_schedule and (rule.starts_with_days or rule.is_break)
+def group_rules(tokens: list[re.Match[str]]) -> list[Rule]:
+    rules = [Rule()]
+    separator = ""
+    for token in tokens:
+        if token["separator"]:
+            separator = token["separator"]
+            continue
+        if rules[-1].has_schedule and starts_new_rule(rules[-1], token, separator):
+            rules.append(Rule())
+        rule, separator = rules[-1], ""
+        if token["days"]:
+            rule.has_trailing_days = rule.has_schedule
+            rule.days.append(token["days"])
+        elif token["times"]:
+            rule.times.append(token["times"])
+        else:
+            rule.keyword = token["keyword"]
+    # `9-18, пн-пт` and `9-18, обед 13-14, без выходных` end with the days of their first rule.
+    if len(rules) > 1 and not rules[-1].has_schedule and rules[0].days in ([], rules[-1].days):
+        rules[0].days = rules.pop().days
+    return rules
+
+
+def starts_new_rule(rule: Rule, token: re.Match[str], separator: str) -> bool:
+    if token["keyword"] or separator not in ("", ","):
+        return True
     if token["times"]:
-        return rule.is_closed or (bool(rule.days) and not rule.starts_with_days)
-    return bool(token["separator"] or token["keyword"]) and rule.has_schedule
+        return rule.keyword == "off" or rule.has_trailing_days
+    if rule.has_trailing_days:
+        return False
+    return bool(rule.days or separator) or rule.keyword == "break"
 
 
-def add_token(rule: Rule, token: re.Match[str]) -> None:
-    if token["days"]:
-        rule.starts_with_days = not rule.has_schedule
-        rule.days.append(token["days"])
-    elif token["times"]:
-        rule.times.append(token["times"])
-    elif token["keyword"]:
-        rule.is_closed = token["keyword"] == "off"
-        rule.is_break = token["keyword"] == "break"
+def assign_break_days(rules: list[Rule]) -> None:
+    """Apply a break without days to the rules since the previous break."""
+    days: list[str] = []
+    for rule in rules:
+        if rule.keyword == "break":
+            rule.days, days = rule.days or days, []
+        else:
+            days += rule.days or ["Mo-Su"]
