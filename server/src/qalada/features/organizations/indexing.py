@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from qalada.core.text import normalize_text
 from qalada.features.categories.tree import CategoryTree
 from qalada.features.organizations.hours import OpeningInterval, compute_open_bounds
-from qalada.features.search.lexemes import build_lexemes
+from qalada.features.search.lexemes import build_search_vector
 from qalada.features.search.projection import compute_mercator_y
 from qalada.models.category import CategoryIcon
 
@@ -43,7 +43,7 @@ def build_row(record: OrganizationRecord, tree: CategoryTree) -> dict[str, Any]:
         for category_id in record.category_ids
         for category in tree.paths[category_id]
     }
-    lexemes = build_lexemes(
+    search_vector = build_search_vector(
         name=record.name,
         address=record.address,
         category_names=[
@@ -59,7 +59,7 @@ def build_row(record: OrganizationRecord, tree: CategoryTree) -> dict[str, Any]:
     return vars(record) | {
         "normalized_name": normalize_text(record.name),
         "name_address_key": build_name_address_key(record.name, record.address),
-        "search_vector": " ".join(lexemes),
+        "search_vector": search_vector,
         "mercator_y": compute_mercator_y(record.lat),
         "icon": next(specific_icons, default_icon),
         "categories": categories,

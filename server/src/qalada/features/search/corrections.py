@@ -16,6 +16,8 @@ from qalada.models.organization import Organization, VocabularyWord
 # One or two letters are a prefix of something in every layout and alphabet.
 MIN_TEXT_LENGTH = 3
 MAX_TYPO_CANDIDATE_COUNT = 40
+# Counting further would cost much and seldom change the choice.
+MAX_MATCH_COUNT = 100
 
 KNOWN_WORDS_STATEMENT = select(VocabularyWord.word).where(
     VocabularyWord.word == any_(bindparam("words", type_=ARRAY(Text)))
@@ -25,13 +27,15 @@ CANDIDATES = (
     .table_valued("tsquery", with_ordinality="ordinal")
     .render_derived()
 )
+MATCHES = (
+    select(Organization.id)
+    .where(~Organization.is_archived, matches_tsquery(CANDIDATES.c.tsquery))
+    .correlate(CANDIDATES)
+    .limit(MAX_MATCH_COUNT)
+    .subquery()
+)
 MATCH_COUNTS_STATEMENT = (
-    select(
-        select(func.count())
-        .where(~Organization.is_archived, matches_tsquery(CANDIDATES.c.tsquery))
-        .correlate(CANDIDATES)
-        .scalar_subquery()
-    )
+    select(select(func.count()).select_from(MATCHES).scalar_subquery())
     .select_from(CANDIDATES)
     .order_by(CANDIDATES.c.ordinal)
 )
@@ -64,7 +68,7 @@ async def find_correction(connection: AsyncConnection, text: str, mode: SearchMo
 async def count_matches(
     connection: AsyncConnection, texts: Sequence[str], mode: SearchMode
 ) -> dict[str, int]:
-    """Return the number of matches of each of `texts` that has any."""
+    """Return the number of matches, up to `MAX_MATCH_COUNT`, of each of `texts` that has any."""
     unique_texts = list(dict.fromkeys(texts))
     if not unique_texts:
         return {}

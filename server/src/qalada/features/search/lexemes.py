@@ -1,8 +1,10 @@
 """The contents of `Organization.search_vector`.
 
-A lexeme is a normalized word behind a marker of its field, so one index serves every mode.
+A lexeme is a normalized word or a marked stem. Its weight names its field, so one index serves
+every mode.
 """
 
+import re
 from collections.abc import Iterable
 from enum import StrEnum
 from functools import lru_cache
@@ -11,19 +13,21 @@ import snowballstemmer
 
 from qalada.core.text import split_words
 
-MARKER_LENGTH = 2
+# No word starts with it, so a prefix never matches a stem.
+STEM_MARKER = "_"
+LEXEME_WORD = re.compile(r"([^\W_]+):")
 # Shorter words have too many neighbours for a correction to be a good guess.
 CORRECTABLE_WORD_LENGTHS = range(3, 31)
 
 
-class FieldMarker(StrEnum):
-    NAME = "n_"
-    ADDRESS = "a_"
-    CATEGORY = "c_"
-    TAG = "t_"
+class FieldWeight(StrEnum):
+    NAME = "A"
+    ADDRESS = "B"
+    CATEGORY = "C"
+    TAG = "D"
 
 
-STEM_MARKERS = {FieldMarker.CATEGORY: "C_", FieldMarker.TAG: "T_"}
+STEMMED_FIELDS = (FieldWeight.CATEGORY, FieldWeight.TAG)
 
 
 @lru_cache(maxsize=4096)
@@ -34,26 +38,26 @@ def stem_word(word: str) -> str:
 
 
 @lru_cache(maxsize=4096)
-def build_field_lexemes(marker: FieldMarker, text: str) -> tuple[str, ...]:
-    words = split_words(text)
-    lexemes = [marker + word for word in words]
-    if marker in STEM_MARKERS:
-        lexemes += [STEM_MARKERS[marker] + stem_word(word) for word in words]
-    return tuple(lexemes)
+def format_field(weight: FieldWeight, text: str) -> str:
+    lexemes = split_words(text)
+    if weight in STEMMED_FIELDS:
+        lexemes += [STEM_MARKER + stem_word(word) for word in lexemes]
+    # A tsvector keeps one weight for each position, so each field has its own position.
+    position = list(FieldWeight).index(weight) + 1
+    return " ".join(f"{lexeme}:{position}{weight}" for lexeme in lexemes)
 
 
-def build_lexemes(
+def build_search_vector(
     *, name: str, address: str, category_names: Iterable[str], tags: Iterable[str]
-) -> set[str]:
-    lexemes = {
-        *build_field_lexemes(FieldMarker.NAME, name),
-        *build_field_lexemes(FieldMarker.ADDRESS, address),
-    }
-    for category_name in category_names:
-        lexemes.update(build_field_lexemes(FieldMarker.CATEGORY, category_name))
-    for tag in tags:
-        lexemes.update(build_field_lexemes(FieldMarker.TAG, tag))
-    return lexemes
+) -> str:
+    """Return a tsvector literal."""
+    fields = [
+        format_field(FieldWeight.NAME, name),
+        format_field(FieldWeight.ADDRESS, address),
+        *(format_field(FieldWeight.CATEGORY, category_name) for category_name in category_names),
+        *(format_field(FieldWeight.TAG, tag) for tag in tags),
+    ]
+    return " ".join(fields)
 
 
 def is_correctable(word: str) -> bool:
@@ -61,5 +65,4 @@ def is_correctable(word: str) -> bool:
 
 
 def extract_vocabulary(search_vectors: Iterable[str]) -> set[str]:
-    lexemes = {lexeme for search_vector in search_vectors for lexeme in search_vector.split()}
-    return {word for lexeme in lexemes if is_correctable(word := lexeme[MARKER_LENGTH:])}
+    return set(filter(is_correctable, set(LEXEME_WORD.findall(" ".join(search_vectors)))))

@@ -14,12 +14,14 @@ from sqlalchemy import (
     Select,
     Text,
     bindparam,
+    cast,
     func,
     literal_column,
     select,
     tuple_,
     union,
 )
+from sqlalchemy.dialects.postgresql import TSQUERY
 
 from qalada.features.organizations.service import SUMMARY_COLUMNS
 from qalada.features.search.conditions import matches_tsquery
@@ -68,13 +70,9 @@ LAST_TOP_RATED = (
     .cte()
 )
 IS_WHOLE_NAME = Organization.normalized_name == bindparam("normalized_text")
-HAS_WHOLE_WORDS = matches_tsquery(bindparam("whole_word_tsquery", type_=Text))
-HAS_PREFIXES = matches_tsquery(bindparam("prefix_tsquery", type_=Text))
-TIER_CONDITIONS = {
-    Tier.WHOLE_NAME: IS_WHOLE_NAME & HAS_PREFIXES,
-    Tier.WHOLE_WORDS: ~IS_WHOLE_NAME & HAS_WHOLE_WORDS,
-    Tier.PREFIXES: ~IS_WHOLE_NAME & ~HAS_WHOLE_WORDS & HAS_PREFIXES,
-}
+WHOLE_WORD_TSQUERY = bindparam("whole_word_tsquery", type_=Text)
+PREFIX_TSQUERY = bindparam("prefix_tsquery", type_=Text)
+HAS_PREFIXES = matches_tsquery(PREFIX_TSQUERY)
 
 
 def build_conditions(shape: FilterShape, *, match_text: bool) -> list[ColumnElement[bool]]:
@@ -127,7 +125,11 @@ def select_tier_branches(tier: Tier, order: Order, *, has_cursor: bool) -> list[
     """
     indexed = select_best_rated(tier, order, has_cursor=has_cursor)
     if tier is Tier.WHOLE_NAME:
-        return [indexed]
+        return [indexed.where(IS_WHOLE_NAME, HAS_PREFIXES)]
+    tsquery = WHOLE_WORD_TSQUERY if tier is Tier.WHOLE_WORDS else PREFIX_TSQUERY
+    is_in_no_earlier_tier = ~IS_WHOLE_NAME
+    if tier is Tier.PREFIXES:
+        is_in_no_earlier_tier &= ~matches_tsquery(WHOLE_WORD_TSQUERY)
     unindexed = select_best_rated(tier, order, has_cursor=has_cursor, use_rating_index=False)
     if order is Order.RATING:
         is_top_rated = tuple_(Organization.rating, Organization.id) > (
@@ -135,7 +137,13 @@ def select_tier_branches(tier: Tier, order: Order, *, has_cursor: bool) -> list[
         )
     else:
         is_top_rated = Organization.rating > select(LAST_TOP_RATED.c.rating).scalar_subquery()
-    return [indexed.where(is_top_rated), unindexed]
+    # The planner cannot see into a subquery and assumes few matches. With the real estimate, a
+    # frequent word would get a sequential scan and JIT compilation even for a skipped branch.
+    hidden_tsquery = select(cast(tsquery, TSQUERY)).scalar_subquery()
+    return [
+        indexed.where(matches_tsquery(tsquery), is_in_no_earlier_tier, is_top_rated),
+        unindexed.where(matches_tsquery(hidden_tsquery), is_in_no_earlier_tier),
+    ]
 
 
 def build_nearest_statement(shape: FilterShape, *, has_cursor: bool) -> AnySelect:
@@ -165,9 +173,7 @@ def build_tiered_statement(shape: FilterShape, order: Order, cursor_tier: Tier |
                 select(func.count()).select_from(earlier).scalar_subquery() < ROW_LIMIT
                 for earlier in branches
             ]
-            branches.append(
-                branch.where(*conditions, TIER_CONDITIONS[tier], *are_earlier_pages_short).cte()
-            )
+            branches.append(branch.where(*conditions, *are_earlier_pages_short).cte())
     rows = union(*map(select, branches)).subquery()
     return (
         select(rows)

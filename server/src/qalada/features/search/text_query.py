@@ -11,12 +11,12 @@ from pydantic import AfterValidator, Field
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
 from qalada.core.text import normalize_text
-from qalada.features.search.lexemes import STEM_MARKERS, FieldMarker, stem_word
+from qalada.features.search.lexemes import STEM_MARKER, FieldWeight, stem_word
 
 MAX_QUERY_LENGTH = 200
 MAX_QUERY_WORD_COUNT = 12
-# No lexeme lacks a field marker.
-UNMATCHABLE_TSQUERY = "_"
+# No lexeme holds punctuation.
+UNMATCHABLE_TSQUERY = "-"
 
 TOO_MANY_WORDS = Message(
     ru="В запросе может быть не больше {max_count} слов.",
@@ -41,12 +41,13 @@ class SearchMode(StrEnum):
     TAGS = "tags"
 
 
-MARKERS_BY_MODE = {
-    SearchMode.ALL: list(FieldMarker),
-    SearchMode.NAME: [FieldMarker.NAME],
-    SearchMode.ADDRESS: [FieldMarker.ADDRESS],
-    SearchMode.CATEGORY: [FieldMarker.CATEGORY],
-    SearchMode.TAGS: [FieldMarker.TAG],
+# A tsquery term without weights matches every field.
+WEIGHTS_BY_MODE = {
+    SearchMode.ALL: "",
+    SearchMode.NAME: FieldWeight.NAME,
+    SearchMode.ADDRESS: FieldWeight.ADDRESS,
+    SearchMode.CATEGORY: FieldWeight.CATEGORY,
+    SearchMode.TAGS: FieldWeight.TAG,
 }
 
 
@@ -77,17 +78,15 @@ def parse_text_query(text: str, mode: SearchMode) -> TextQuery:
     return TextQuery(
         normalized_text=normalized_text,
         whole_word_tsquery=build_tsquery(words, mode, match_suffix=""),
-        prefix_tsquery=build_tsquery(words, mode, match_suffix=":*"),
+        prefix_tsquery=build_tsquery(words, mode, match_suffix="*"),
     )
 
 
 def build_tsquery(words: Sequence[str], mode: SearchMode, *, match_suffix: str) -> str:
     """`words` hold only letters and digits, so they cannot contain tsquery syntax."""
-    markers = MARKERS_BY_MODE[mode]
-    stem_markers = [STEM_MARKERS[marker] for marker in markers if marker in STEM_MARKERS]
-    terms = []
-    for word in dict.fromkeys(words):
-        alternatives = [marker + word + match_suffix for marker in markers]
-        alternatives += [marker + stem_word(word) for marker in stem_markers]
-        terms.append(f"({'|'.join(alternatives)})")
-    return "&".join(terms) or UNMATCHABLE_TSQUERY
+    weights = WEIGHTS_BY_MODE[mode]
+    terms = (
+        f"({word}:{match_suffix}{weights} | {STEM_MARKER}{stem_word(word)}:{weights})"
+        for word in dict.fromkeys(words)
+    )
+    return " & ".join(terms) or UNMATCHABLE_TSQUERY
