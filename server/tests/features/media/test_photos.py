@@ -7,6 +7,7 @@ from tests.support.media import (
     download_image,
     encode_image,
     find_red_corner,
+    post_media,
 )
 
 
@@ -60,3 +61,15 @@ async def test_colour_mode_keeps_its_appearance(user, mode, color, image_format,
     image = await convert_photo(user, encode_image(Image.new(mode, (8, 8), color), image_format))
 
     assert image.getpixel((4, 4)) == pytest.approx((expected_level,) * 3, abs=2)
+
+
+async def test_damaged_exif_is_refused_as_corrupt(user):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "phone"
+    # Renames the text tag Make to ImageWidth, which must be an integer.
+    damaged_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x00")
+
+    response = await post_media(user, build_photo(exif=damaged_exif))
+
+    assert (response.status_code, response.json()["code"]) == (422, "corrupt_file")

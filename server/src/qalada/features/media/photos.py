@@ -1,5 +1,6 @@
 """Converts an uploaded image to upright JPEG without metadata."""
 
+import struct
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -13,8 +14,17 @@ from qalada.features.media.rules import MAX_PHOTO_MEGABYTES, MAX_PHOTO_MEGAPIXEL
 
 INPUT_FORMATS = ("JPEG", "PNG", "HEIF")
 JPEG_QUALITY = 82
-# What Pillow and libheif raise for damaged data.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+# What Pillow and libheif raise for damaged pixel data; the last three are for damaged EXIF.
+DECODING_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    IndexError,
+    TypeError,
+    struct.error,
+)
 
 register_heif_opener()
 # `check_limits` enforces the pixel limit, with a message that names it.
@@ -39,16 +49,16 @@ def convert_photo(
             # A colour profile describes the pixels, and no longer fits after CMYK or grey.
             icc_profile = source.info.get("icc_profile") if source.mode.startswith("RGB") else None
             image = decode_upright(source, bounds)
+        return Photo(
+            image=encode_jpeg(image, bounds, icc_profile),
+            thumb=encode_jpeg(image, thumb_bounds, icc_profile),
+            width=image.width,
+            height=image.height,
+        )
     except UnidentifiedImageError:
         return None
     except DECODING_ERRORS as error:
         raise CorruptFileError from error
-    return Photo(
-        image=encode_jpeg(image, bounds, icc_profile),
-        thumb=encode_jpeg(image, thumb_bounds, icc_profile),
-        width=image.width,
-        height=image.height,
-    )
 
 
 def check_limits(image: Image.Image, byte_count: int) -> None:

@@ -18,7 +18,6 @@ from qalada.features.media.photos import convert_photo
 from qalada.features.media.rules import PHOTO_BOUNDS, THUMB_BOUNDS
 from qalada.features.media.schemas import MediaUploadFields, OwnMedia
 from qalada.features.media.service import OWN_STATEMENT, resolve_file_urls
-from qalada.features.media.video_probe import probe_video
 from qalada.features.rate_limits.service import RateLimit, consume_rate_limit, release_rate_limits
 from qalada.features.reviews.locking import lock_account
 from qalada.integrations.file_storage import FileGroup
@@ -95,6 +94,9 @@ def prepare_media(upload: Upload) -> PreparedMedia:
     """Identify `upload` by its content. A photo is converted here, a video by the worker."""
     photo = convert_photo(upload, PHOTO_BOUNDS, THUMB_BOUNDS)
     if photo is None:
+        # FFmpeg takes 13 MB, which a process that serves only reads does not need.
+        from qalada.features.media.video_probe import probe_video
+
         original_id = generate_file_name("original")
         return PreparedMedia(
             column_values={

@@ -18,10 +18,10 @@ MATROSKA_SIGNATURE = b"\x1a\x45\xdf\xa3"
 QUICKTIME_FIRST_ATOMS = (b"ftyp", b"moov", b"mdat", b"wide", b"free")
 
 
-def open_video(source: BinaryIO | Path) -> InputContainer:
+def open_video(source: BinaryIO | Path, **decoder_options: str) -> InputContainer:
     # Other demuxers, such as playlists, can open files and URLs that the upload names.
-    options = {"format_whitelist": "mov,matroska"}
-    return av.open(source, "r", container_options=options)
+    container_options = {"format_whitelist": "mov,matroska"}
+    return av.open(source, "r", options=decoder_options, container_options=container_options)
 
 
 def probe_video(file: BinaryIO) -> float:
@@ -32,7 +32,8 @@ def probe_video(file: BinaryIO) -> float:
         raise UnsupportedFileError
     file.seek(0)
     try:
-        with open_video(file) as container:
+        # Opening would otherwise decode a frame, which takes over 30 MB in 4K.
+        with open_video(file, skip_frame="all") as container:
             check_video_stream(container)
             return measure_duration(container)
     # A damaged offset makes FFmpeg seek `file` to an invalid position.
@@ -57,11 +58,11 @@ def measure_duration(container: InputContainer) -> float:
     start_pts = stream.start_time or 0
     duration = 0.0
     frame_count = 0
-    for packet in container.demux(stream):
+    for packet in container.demux():
         if packet.is_corrupt:
             raise CorruptFileError
         # A trimmed video keeps packets outside its edit list, marked as discarded.
-        if packet.pts is None or packet.is_discard:
+        if packet.stream_index != stream.index or packet.pts is None or packet.is_discard:
             continue
         frame_count += 1
         end_pts = packet.pts + (packet.duration or 0)
