@@ -13,7 +13,7 @@ from qalada.features.imports.batches import BATCH_SIZE
 from qalada.features.imports.hours import format_hours
 from qalada.features.imports.rules import list_category_paths
 from qalada.features.imports.schemas import ExportFormat
-from qalada.features.imports.writers import Cell, CsvWriter, TableWriter, XlsxWriter
+from qalada.features.imports.writers import CsvWriter, TableWriter, XlsxWriter
 from qalada.features.organizations.indexing import OrganizationRecord
 from qalada.features.organizations.storage import RECORD_COLUMNS, RECORD_LIST
 from qalada.models.organization import Organization
@@ -53,15 +53,16 @@ async def export_organizations(
 
 def format_record(
     record: OrganizationRecord, tree: CategoryTree, language: Language
-) -> dict[str, Cell]:
+) -> dict[str, str]:
     return {
         "external_id": record.external_id or str(record.id),
         "name": record.name,
         "categories": "; ".join(" > ".join(path) for path in list_category_paths(record, tree)),
         "tags": "; ".join(record.tags),
         "address": record.address,
-        "lat": record.lat,
-        "lng": record.lng,
+        # As numbers, a spreadsheet would round them to 15 digits.
+        "lat": str(record.lat),
+        "lng": str(record.lng),
         "phones": "; ".join(record.phones),
         "website": record.website or "",
         "hours": format_hours(record.hours),

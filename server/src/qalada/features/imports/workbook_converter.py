@@ -12,7 +12,9 @@ import sys
 from python_calamine import CalamineError, CalamineWorkbook, SheetTypeEnum, SheetVisibleEnum
 
 MAX_MEMORY_BYTES = 2 * 1024**3
+MAX_TEXT_LENGTH = 200_000_000
 UNREADABLE_EXIT_STATUS = 3
+OVERSIZED_EXIT_STATUS = 4
 
 
 def format_cell(value: object) -> str:
@@ -41,6 +43,9 @@ if __name__ == "__main__":
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
     try:
         sheets = convert_sheets(sys.stdin.buffer.read())
-    except CalamineError:
-        sys.exit(UNREADABLE_EXIT_STATUS)
+    except CalamineError as error:
+        # Calamine has no exception class for its cell limit.
+        sys.exit(OVERSIZED_EXIT_STATUS if "limit" in str(error) else UNREADABLE_EXIT_STATUS)
+    if sum(map(len, sheets.values())) > MAX_TEXT_LENGTH:
+        sys.exit(OVERSIZED_EXIT_STATUS)
     sys.stdout.buffer.write(json.dumps(sheets, ensure_ascii=False).encode())

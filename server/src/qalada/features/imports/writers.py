@@ -6,8 +6,7 @@ from collections.abc import Mapping
 from pathlib import Path
 
 from openpyxl import Workbook
-from openpyxl.cell import Cell as WorksheetCell
-from openpyxl.cell import WriteOnlyCell
+from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.utils import get_column_letter
@@ -16,8 +15,6 @@ from qalada.core.language import Language, Message
 from qalada.features.imports.cells import escape_formulas, unescape_formulas
 from qalada.features.imports.column_hints import COLUMN_HINTS, HINTS_SHEET_TITLE
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT
-
-Cell = str | float
 
 SHEET_TITLE = Message(ru="Организации", kk="Ұйымдар")
 COLUMN_KEYS = [column.key for column in ORGANIZATION_LAYOUT.columns]
@@ -36,11 +33,8 @@ class CsvWriter:
         self.writer = csv.writer(self.file)
         self.writer.writerow(COLUMN_KEYS)
 
-    def write_row(self, row: Mapping[str, Cell]) -> None:
-        values = (row[key] for key in COLUMN_KEYS)
-        self.writer.writerow(
-            escape_formulas(value) if isinstance(value, str) else value for value in values
-        )
+    def write_row(self, row: Mapping[str, str]) -> None:
+        self.writer.writerow(escape_formulas(row[key]) for key in COLUMN_KEYS)
 
     def close(self) -> None:
         self.file.close()
@@ -66,12 +60,12 @@ class XlsxWriter:
         for key, title in zip(COLUMN_KEYS, titles, strict=True):
             hints_sheet.append([title, COLUMN_HINTS[key].translate(language)])
 
-    def create_title_cell(self, title: str) -> WorksheetCell:
+    def create_title_cell(self, title: str) -> Cell:
         cell = WriteOnlyCell(self.sheet, title)
         cell.font = Font(bold=True)
         return cell
 
-    def create_text_cell(self, text: str) -> WorksheetCell:
+    def create_text_cell(self, text: str) -> Cell:
         # A text cell never runs, so only an apostrophe that the import would drop is doubled.
         if unescape_formulas(text) != text:
             text = escape_formulas(text)
@@ -81,15 +75,9 @@ class XlsxWriter:
         cell.number_format = FORMAT_TEXT
         return cell
 
-    def write_row(self, row: Mapping[str, Cell]) -> None:
-        values = (row[key] for key in COLUMN_KEYS)
+    def write_row(self, row: Mapping[str, str]) -> None:
         self.sheet.append(
-            [
-                (self.create_text_cell(value) if value else None)
-                if isinstance(value, str)
-                else value
-                for value in values
-            ]
+            [self.create_text_cell(row[key]) if row[key] else None for key in COLUMN_KEYS]
         )
 
     def close(self) -> None:
