@@ -84,7 +84,7 @@ class Organization(Base):
 
 
 class VocabularyWord(Base):
-    """A word that has occurred in the search index, and so a candidate for a typo correction."""
+    """A lexeme that has occurred in the search index, and so a candidate for a typo correction."""
 
     __tablename__ = "vocabulary_words"
 

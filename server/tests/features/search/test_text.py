@@ -134,6 +134,12 @@ async def test_typo_is_corrected_to_another_inflection_of_a_category(editor, gue
     assert await search(guest, "аптнка") == (["Еврофарма"], "аптека")
 
 
+async def test_correction_is_a_word_rather_than_a_stem(editor, guest):
+    await create_organization(editor, name="Арман", tags=["ресторан"])
+
+    assert await search(guest, "ресторн") == (["Арман"], "ресторан")
+
+
 async def test_later_pages_keep_the_correction(editor, guest):
     for number in range(3):
         await create_organization(editor, name=f"Аптека {number}")

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.text import normalize_text
 from qalada.features.search.conditions import matches_tsquery
-from qalada.features.search.lexemes import is_correctable, stem_word
+from qalada.features.search.lexemes import STEM_MARKER, is_correctable, stem_word
 from qalada.features.search.spelling import generate_edits, switch_layouts, transliterate_text
 from qalada.features.search.text_query import SearchMode, parse_text_query
 from qalada.models.organization import Organization, VocabularyWord
@@ -81,7 +81,10 @@ async def find_typo_candidates(connection: AsyncConnection, words: Sequence[str]
     """Return the texts in which one of `words` is replaced by a known word one edit away."""
     edits_by_word = {word: generate_edits(word) for word in words if is_correctable(word)}
     # The index may hold another inflection only: "аптнка" reaches "Аптеки" through its stem.
-    stem_edits_by_word = {word: generate_edits(stem_word(word)) for word in edits_by_word}
+    stem_edits_by_word = {
+        word: {STEM_MARKER + edit for edit in generate_edits(stem_word(word))}
+        for word in edits_by_word
+    }
     lookups = set(words).union(*edits_by_word.values(), *stem_edits_by_word.values())
     known_words = set(await connection.scalars(KNOWN_WORDS_STATEMENT, {"words": list(lookups)}))
 
@@ -91,7 +94,8 @@ async def find_typo_candidates(connection: AsyncConnection, words: Sequence[str]
         if word in edits_by_word:
             ending = word.removeprefix(stem_word(word))
             replacements = sorted(edits_by_word[word] & known_words) or [
-                stem + ending for stem in sorted(stem_edits_by_word[word] & known_words)
+                stem.removeprefix(STEM_MARKER) + ending
+                for stem in sorted(stem_edits_by_word[word] & known_words)
             ]
             candidates += [
                 " ".join([*words[:index], replacement, *words[index + 1 :]])

@@ -15,7 +15,7 @@ from qalada.core.text import split_words
 
 # No word starts with it, so a prefix never matches a stem.
 STEM_MARKER = "_"
-LEXEME_WORD = re.compile(r"([^\W_]+):")
+LEXEME = re.compile(r"(\w+):")
 # Shorter words have too many neighbours for a correction to be a good guess.
 CORRECTABLE_WORD_LENGTHS = range(3, 31)
 
@@ -65,4 +65,5 @@ def is_correctable(word: str) -> bool:
 
 
 def extract_vocabulary(search_vectors: Iterable[str]) -> set[str]:
-    return set(filter(is_correctable, set(LEXEME_WORD.findall(" ".join(search_vectors)))))
+    lexemes = set(LEXEME.findall(" ".join(search_vectors)))
+    return {lexeme for lexeme in lexemes if is_correctable(lexeme.removeprefix(STEM_MARKER))}
