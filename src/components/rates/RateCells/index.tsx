@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useStyles } from '@/hooks/useTheme';
+import { radii, spacing, type Theme } from '@/theme';
+import { formatRate } from '@/utils/money';
+
+const SIDES = ['buy', 'sell'] as const;
+const CELL_GAP = 6;
+const CELL_WIDTH = 72;
+
+interface Props {
+  rate: Record<(typeof SIDES)[number], string>;
+  highlightedSide?: (typeof SIDES)[number];
+}
+
+/** An office's buy and sell rates, in the columns of `RateColumnTitles`. */
+export function RateCells({ rate, highlightedSide }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Row gap={CELL_GAP}>
+      {SIDES.map((side) => (
+        <View key={side} style={[styles.cell, side === highlightedSide && styles.highlighted]}>
+          <Text
+            weight="semibold"
+            color={side === highlightedSide ? 'success' : 'text'}
+            tabular
+            maxFontSizeMultiplier={1.3}
+            aria-label={`${t(`rates.sides.${side}`)} ${formatRate(rate[side])}`}
+          >
+            {formatRate(rate[side])}
+          </Text>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+export function RateColumnTitles({ caption }: { caption: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  return (
+    <Row gap={CELL_GAP}>
+      <Text variant="caption" color="textSecondary" style={styles.caption}>
+        {caption}
+      </Text>
+      {SIDES.map((side) => (
+        <Text
+          key={side}
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          aria-hidden
+          style={styles.title}
+        >
+          {t(`rates.sides.${side}`)}
+        </Text>
+      ))}
+    </Row>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    cell: {
+      minWidth: CELL_WIDTH,
+      alignItems: 'center',
+      paddingHorizontal: spacing.xs,
+      paddingVertical: spacing.sm,
+      borderRadius: radii.cell,
+      backgroundColor: colors.surfaceMuted,
+    },
+    highlighted: { backgroundColor: colors.successContainer },
+    caption: { flex: 1 },
+    title: { minWidth: CELL_WIDTH },
+  });
+}
