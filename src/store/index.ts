@@ -2,7 +2,6 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 import { type Persistor, persistStore } from 'redux-persist';
 
-
 import { citySlice } from './city';
 import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';

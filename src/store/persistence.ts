@@ -5,7 +5,6 @@ import { isOfflineCache, type OfflineCache } from './offlineCache';
 
 import type { KeyValueStorage } from '@/device/storage';
 
-
 /** Raise this with a migration when the shape of a persisted slice changes. */
 const STATE_VERSION = 1;
 /** Raise this when a cached response changes shape; the older cache is then discarded. */

@@ -4,7 +4,6 @@ import { sessionStarted } from './session';
 
 import { getSystemLanguage, type Language } from '@/locales';
 
-
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 

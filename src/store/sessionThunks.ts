@@ -1,4 +1,3 @@
-
 import { accountChanged, selectUser, sessionStarted } from './session';
 
 import type { AppThunk } from '.';
