@@ -1,7 +1,19 @@
-import type { CalendarAdapter } from '@/device/calendar';
+import type { CalendarAdapter, CalendarEvent } from '@/device/calendar';
 
-export type FakeCalendar = CalendarAdapter;
+export interface FakeCalendar extends CalendarAdapter {
+  isPermissionDenied: boolean;
+  savedEvents: CalendarEvent[];
+}
 
 export function createFakeCalendar(): FakeCalendar {
-  return {};
+  const calendar: FakeCalendar = {
+    isPermissionDenied: false,
+    savedEvents: [],
+    async openEventForm(event) {
+      if (calendar.isPermissionDenied) return 'denied';
+      calendar.savedEvents.push(event);
+      return 'saved';
+    },
+  };
+  return calendar;
 }
