@@ -35,7 +35,7 @@ function createStore(environment: StoreEnvironment) {
       rateSelection: persistSlice(rateSelectionSlice, storage),
       searchHistory: persistSlice(searchHistorySlice, storage),
       session: persistSlice(sessionSlice, secureStorage),
-      uploadQueue: persistSlice(uploadQueueSlice, storage),
+      uploadQueue: persistSlice(uploadQueueSlice, storage, { whitelist: ['items'] }),
     }),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
