@@ -7,7 +7,7 @@ from tests.support.imports import (
     get_organizations,
     import_file,
 )
-from tests.support.organizations import create_organization, update_organization
+from tests.support.organizations import create_organization, post_review, update_organization
 from tests.support.responses import get_item_values
 
 NO_POSITION = {"lat": "", "lng": ""}
@@ -145,6 +145,16 @@ async def test_empty_cells_keep_the_stored_values_and_a_dragged_pin(import_rows,
 
     changes = {"website": "https://example.com", "version": dragged["version"] + 1}
     assert await get_organizations(editor) == [dragged | changes]
+
+
+async def test_update_keeps_the_reviews(import_rows, editor, user):
+    organization = await create_organization(editor)
+    await post_review(user, organization, stars=4)
+
+    await import_rows({"external_id": organization["id"], "name": "Новое название"})
+
+    [stored] = await get_organizations(editor)
+    assert (stored["name"], stored["ratingAverage"]) == ("Новое название", "4.0")
 
 
 async def test_changed_address_without_a_position_is_a_warning(import_rows):

@@ -7,7 +7,7 @@ from openpyxl import load_workbook
 
 from qalada.features.imports import errors, tables
 from qalada.features.imports.cells import escape_formulas, unescape_formulas
-from qalada.features.imports.columns import ORGANIZATION_LAYOUT
+from qalada.features.imports.columns import ADDRESS_LAYOUT, ORGANIZATION_LAYOUT
 from tests.support.imports import build_workbook
 
 EXPECTED_CELLS = {"name": "Берёзка", "address": "Абая, 5"}
@@ -52,6 +52,20 @@ def test_csv_spelling_gives_the_same_cells(text, encoding):
 )
 def test_rows_have_the_numbers_that_a_spreadsheet_shows(content):
     assert [row.number for row in open_table(content).read_rows()] == [5, 6]
+
+
+def test_short_utf_8_file_is_not_read_as_windows_1251():
+    [row] = open_table("name,address\nЖК Manhattan,1".encode()).read_rows()
+
+    assert row.cells["name"] == "ЖК Manhattan"
+
+
+def test_file_with_openstreetmap_headers_is_an_address_table():
+    content = b"addr:street\taddr:housenumber\t@lat\t@lon\nA\t1\t51.1\t71.4"
+
+    [row] = tables.open_table(content, ADDRESS_LAYOUT).read_rows()
+
+    assert row.cells == {"street": "A", "house": "1", "lat": "51.1", "lng": "71.4"}
 
 
 def test_numeric_cells_keep_their_digits():

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from qalada.core.text import LATIN_LOOKALIKES, split_words
+from qalada.features.search.spelling import LATIN_TO_CYRILLIC
 
 STREET_TYPE_SPELLINGS = {
     "street": "улица ул көшесі көше street str st ulitsa",
@@ -41,9 +42,9 @@ NUMBER = re.compile(
     re.VERBOSE,
 )
 
-LATIN_DIGRAPHS = {"zh": "ж", "sh": "ш", "ch": "ч", "kh": "х", "gh": "г", "ts": "ц", "ya": "я"}
-LATIN_LETTERS = dict(zip("abcdefghijklmnopqrstuvwxyz", "абсдефгхижклмнопкрстуввхыз", strict=True))
-LATIN_SPELLING = re.compile("|".join([*LATIN_DIGRAPHS, *LATIN_LETTERS]))
+# In street names `gh` is the Kazakh `ғ`, and the `C` of `C 409` is a Cyrillic letter.
+LATIN_READINGS = {"gh": ["г"]} | LATIN_TO_CYRILLIC | {"c": ["с"]}
+LATIN_SPELLING = re.compile("|".join(sorted(LATIN_READINGS, key=len, reverse=True)))
 # Russian, Kazakh and Latin spellings of one name disagree on these letters.
 SOUND_FOLDING = str.maketrans("ыйэ", "иие", "ьъ")
 CASE_ENDING = re.compile(r"(?<=\w{3})[аяи]$")
@@ -90,7 +91,7 @@ def parse_words(words: list[str]) -> list[Token]:
 
 def normalize_name_word(word: str) -> str:
     """Return one spelling for forms such as `абая`, `абай` and `abay`."""
-    cyrillic = LATIN_SPELLING.sub(lambda m: LATIN_DIGRAPHS.get(m[0]) or LATIN_LETTERS[m[0]], word)
+    cyrillic = LATIN_SPELLING.sub(lambda match: LATIN_READINGS[match[0]][0], word)
     return CASE_ENDING.sub("", cyrillic.translate(SOUND_FOLDING))
 
 

@@ -77,6 +77,7 @@ ORGANIZATION_LAYOUT = TableLayout(
     required_keys=frozenset({"name", "address"}),
     identifier_key="external_id",
 )
+ORGANIZATION_KEYS = [column.key for column in ORGANIZATION_LAYOUT.columns]
 
 ADDRESS_LAYOUT = TableLayout(
     columns=(

@@ -13,17 +13,13 @@ from qalada.features.imports.batches import BATCH_SIZE
 from qalada.features.imports.hours import format_hours
 from qalada.features.imports.rules import list_category_paths
 from qalada.features.imports.schemas import ExportFormat
-from qalada.features.imports.writers import CsvWriter, TableWriter, XlsxWriter
+from qalada.features.imports.writers import create_writer
 from qalada.features.organizations.indexing import OrganizationRecord
 from qalada.features.organizations.storage import RECORD_COLUMNS, RECORD_LIST
 from qalada.models.organization import Organization
 
 FLAG_WORDS = {True: Message(ru="да", kk="иә"), False: Message(ru="нет", kk="жоқ")}
 EXPORT_STATEMENT = select(*RECORD_COLUMNS).order_by(Organization.normalized_name, Organization.id)
-
-
-def create_writer(path: Path, file_format: ExportFormat, language: Language) -> TableWriter:
-    return CsvWriter(path) if file_format is ExportFormat.CSV else XlsxWriter(path, language)
 
 
 def write_template(path: Path, file_format: ExportFormat, language: Language) -> None:

@@ -122,11 +122,11 @@ def open_table(content: bytes, layout: TableLayout) -> Table:
 def read_sheets(content: bytes) -> list[Sheet]:
     if content.startswith(WORKBOOK_SIGNATURES):
         return [Sheet(name, text.encode()) for name, text in convert_workbook(content).items()]
-    # The candidates are few and strict, so the check for unlikely text is turned off.
-    match = from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
-    if match is None:
+    # `best()` takes some short UTF-8 files for Windows-1251, so the order of ENCODINGS decides.
+    matches = from_bytes(content, cp_isolation=ENCODINGS, threshold=1)
+    if not matches:
         raise errors.UnreadableFileError
-    return [Sheet("", content, match.encoding)]
+    return [Sheet("", content, min((match.encoding for match in matches), key=ENCODINGS.index))]
 
 
 def convert_workbook(content: bytes) -> dict[str, str]:
