@@ -1,3 +1,113 @@
-import type { MapAdapter } from '../map';
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import GoogleMapView, {
+  Marker as GoogleMarker,
+  type LatLng,
+  PROVIDER_GOOGLE,
+  type Region as GoogleRegion,
+} from 'react-native-maps';
 
-export const map: MapAdapter = {};
+import type { MapAdapter, MapViewProps, MarkerProps } from '../map';
+
+import { darkMapStyle, lightMapStyle } from '@/theme/mapStyles';
+import type { Coordinates, Region } from '@/utils/region';
+
+const CAMERA_ANIMATION_MS = 350;
+const MARKER_DRAW_MS = 500;
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+function toLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function toCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
+
+function toGoogleRegion(region: Region): GoogleRegion {
+  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lngDelta };
+}
+
+function MapView({
+  initialRegion,
+  isDark,
+  isInteractive = true,
+  userPosition,
+  onPress,
+  onRegionChange,
+  ref,
+  children,
+}: MapViewProps): ReactNode {
+  const googleMap = useRef<GoogleMapView>(null);
+  useImperativeHandle(ref, () => ({
+    moveTo: (region) =>
+      googleMap.current?.animateToRegion(toGoogleRegion(region), CAMERA_ANIMATION_MS),
+  }));
+
+  return (
+    <GoogleMapView
+      ref={googleMap}
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      pointerEvents={isInteractive ? 'auto' : 'none'}
+      initialRegion={toGoogleRegion(initialRegion)}
+      customMapStyle={isDark ? darkMapStyle : lightMapStyle}
+      userInterfaceStyle={isDark ? 'dark' : 'light'}
+      scrollEnabled={isInteractive}
+      zoomEnabled={isInteractive}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsIndoorLevelPicker={false}
+      showsMyLocationButton={false}
+      showsUserLocation={userPosition !== undefined}
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinates(nativeEvent.coordinate));
+      }}
+      onRegionChangeComplete={(region) =>
+        onRegionChange?.({
+          ...toCoordinates(region),
+          latDelta: region.latitudeDelta,
+          lngDelta: region.longitudeDelta,
+        })
+      }
+    >
+      {children}
+    </GoogleMapView>
+  );
+}
+
+function Marker({
+  position,
+  label,
+  isRaised,
+  onPress,
+  onDragEnd,
+  children,
+}: MarkerProps): ReactNode {
+  // A tracked marker is rasterized on every frame, so tracking stops once `children` are drawn.
+  const [drawnChildren, setDrawnChildren] = useState<ReactNode>();
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawnChildren(children), MARKER_DRAW_MS);
+    return () => clearTimeout(timer);
+  }, [children]);
+
+  return (
+    <GoogleMarker
+      coordinate={toLatLng(position)}
+      anchor={CENTER_ANCHOR}
+      accessibilityRole="button"
+      accessibilityLabel={label}
+      zIndex={isRaised ? 1 : 0}
+      tracksViewChanges={drawnChildren !== children}
+      draggable={onDragEnd !== undefined}
+      onPress={() => onPress?.()}
+      onDragEnd={({ nativeEvent }) => onDragEnd?.(toCoordinates(nativeEvent.coordinate))}
+    >
+      {children}
+    </GoogleMarker>
+  );
+}
+
+export const map: MapAdapter = { MapView, Marker };

@@ -1,0 +1,153 @@
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { LocateButton } from '../LocateButton';
+import { MapPin } from '../MapPin';
+import { MapToggle } from '../MapToggle';
+
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useDevice } from '@/device';
+import type { MapCamera } from '@/device/map';
+import { useTheme } from '@/hooks/useTheme';
+import { useUserPosition } from '@/hooks/useUserPosition';
+import { selectCity } from '@/store/city';
+import { useAppSelector } from '@/store/hooks';
+import { spacing } from '@/theme';
+import { type Cluster, createClusterIndex, type MapItem, MAX_CLUSTER_ZOOM } from '@/utils/clusters';
+import {
+  containsPosition,
+  convertWidthToZoom,
+  convertZoomToWidth,
+  createRegion,
+  getRegionBounds,
+  type Region,
+  REGION_WIDTHS,
+} from '@/utils/region';
+
+/** Markers just outside the viewport are mounted too, so that a short pan reveals them at once. */
+const OVERSCAN_SCALE = 1.4;
+
+interface Props<Item> {
+  /** Memoize it: a new array rebuilds the cluster index. */
+  items: Item[];
+  getLabel: (item: Item) => string;
+  renderPin: (item: Item, isSelected: boolean) => ReactNode;
+  selectedId?: string;
+  /** Called without an item for a press on the map itself. */
+  onSelect: (item: Item | undefined) => void;
+  onRegionChange?: (region: Region) => void;
+  /** Adds the button that returns to the list. */
+  onShowList?: () => void;
+  /** Floats along the bottom edge, under the buttons: the selected item's card. */
+  footer?: ReactNode;
+  ref?: Ref<MapCamera>;
+}
+
+/** A map that fills its parent. It opens on the user if they are in the city, else on its centre. */
+export function ClusteredMap<Item extends MapItem>({
+  items,
+  getLabel,
+  renderPin,
+  selectedId,
+  onSelect,
+  onRegionChange,
+  onShowList,
+  footer,
+  ref,
+}: Props<Item>): ReactNode {
+  const { t } = useTranslation();
+  const { map, haptics } = useDevice();
+  const { isDark } = useTheme();
+  const { width } = useWindowDimensions();
+  const { position } = useUserPosition();
+  const city = useAppSelector(selectCity);
+  const camera = useRef<MapCamera>(null);
+  const [initialRegion] = useState(() =>
+    position && containsPosition(city.bounds, position)
+      ? createRegion(position, REGION_WIDTHS.district)
+      : createRegion(city.center, REGION_WIDTHS.city),
+  );
+  const [region, setRegion] = useState(initialRegion);
+  const [overlappingItems, setOverlappingItems] = useState<Item[]>([]);
+
+  const moveTo = (target: Region): void => camera.current?.moveTo(target);
+  useImperativeHandle(ref, () => ({ moveTo }));
+
+  const index = useMemo(() => createClusterIndex(items), [items]);
+  const { clusters, singleItems } = index.findMarkers(
+    getRegionBounds(region, OVERSCAN_SCALE),
+    convertWidthToZoom(region.lngDelta, width),
+  );
+  // The selected item keeps a pin of its own even while it is part of a cluster.
+  const selectedItem = items.find(({ id }) => id === selectedId);
+  const pinnedItems = new Set(selectedItem ? [...singleItems, selectedItem] : singleItems);
+
+  function expandCluster(cluster: Cluster<Item>): void {
+    const zoom = cluster.getExpansionZoom();
+    if (zoom > MAX_CLUSTER_ZOOM) setOverlappingItems(cluster.getItems());
+    else moveTo(createRegion(cluster, convertZoomToWidth(zoom, width)));
+  }
+
+  return (
+    <View style={styles.container}>
+      <map.MapView
+        ref={camera}
+        initialRegion={initialRegion}
+        isDark={isDark}
+        userPosition={position}
+        onPress={() => onSelect(undefined)}
+        onRegionChange={(visibleRegion) => {
+          setRegion(visibleRegion);
+          onRegionChange?.(visibleRegion);
+        }}
+      >
+        {clusters.map((cluster) => (
+          <map.Marker
+            key={cluster.id}
+            position={cluster}
+            label={t('map.cluster', { count: cluster.itemCount })}
+            onPress={() => expandCluster(cluster)}
+          >
+            <MapPin text={String(cluster.itemCount)} />
+          </map.Marker>
+        ))}
+        {[...pinnedItems].map((item) => (
+          <map.Marker
+            key={item.id}
+            position={item}
+            label={getLabel(item)}
+            isRaised={item === selectedItem}
+            onPress={() => {
+              haptics.playSelection();
+              onSelect(item);
+            }}
+          >
+            {renderPin(item, item === selectedItem)}
+          </map.Marker>
+        ))}
+      </map.MapView>
+      <View style={styles.controls}>
+        <View style={styles.locate}>
+          <LocateButton onLocate={moveTo} />
+        </View>
+        {onShowList && <MapToggle target="list" onPress={onShowList} />}
+      </View>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <OptionSheet
+        title={t('map.sameAddress')}
+        isOpen={overlappingItems.length > 0}
+        options={overlappingItems.map((item) => ({ value: item.id, label: getLabel(item) }))}
+        onSelect={(id) => onSelect(overlappingItems.find((item) => item.id === id))}
+        onClose={() => setOverlappingItems([])}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  controls: { pointerEvents: 'box-none' },
+  locate: { alignSelf: 'flex-end', marginRight: spacing.gutter, marginBottom: spacing.md },
+  footer: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+});

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+
+import { CATEGORY_STYLES } from '../categoryStyles';
+
+import { IconTile } from '@/components/ui/IconTile';
+import type { CategoryIcon } from '@/services/generated';
+
+export function CategoryTile({ icon, size }: { icon: CategoryIcon; size?: number }): ReactNode {
+  return <IconTile {...CATEGORY_STYLES[icon]} size={size} />;
+}

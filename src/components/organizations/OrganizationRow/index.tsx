@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryTile } from '../CategoryTile';
+import { OpenStatusText } from '../OpenStatusText';
+import { RatingText } from '../RatingText';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useDistanceText } from '@/hooks/useUserPosition';
+import type { OrganizationSummary } from '@/services/generated';
+import { spacing } from '@/theme';
+import { getCategoryName } from '@/utils/categoryName';
+
+interface Props {
+  organization: OrganizationSummary;
+  /** Called before the organization's page opens. */
+  onOpen?: () => void;
+  /** Adds a route button. */
+  onRoute?: (organization: OrganizationSummary) => void;
+  /** A control at the end of the row. */
+  accessory?: ReactNode;
+}
+
+/** Opens the organization's page. It shows the distance once the user's position is known. */
+export const OrganizationRow = memo(function OrganizationRow({
+  organization,
+  onOpen,
+  onRoute,
+  accessory,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const distanceText = useDistanceText(organization);
+  const { id, name, category, address } = organization;
+  const details = [category && getCategoryName(category, language), address].filter(Boolean);
+  const hasControls = Boolean(onRoute ?? accessory);
+  const distance = distanceText && (
+    <Text variant={hasControls ? 'badge' : 'caption'} weight="regular" color="textSecondary">
+      {distanceText}
+    </Text>
+  );
+
+  return (
+    <Row gap={0}>
+      <Touchable
+        onPress={() => {
+          onOpen?.();
+          router.push({ pathname: '/organizations/[id]', params: { id } });
+        }}
+        style={[styles.main, hasControls && styles.mainBeforeControls]}
+      >
+        <CategoryTile icon={organization.icon} />
+        <View style={styles.texts}>
+          <Row style={styles.titleRow}>
+            <Text variant="subheading" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            {!hasControls && distance}
+          </Row>
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {details.join(' · ')}
+          </Text>
+          <Row wrap style={styles.statusRow}>
+            <RatingText average={organization.ratingAverage} count={organization.ratingCount} />
+            {organization.isArchived ? (
+              <Text variant="caption" color="error">
+                {t('directory.status.archived')}
+              </Text>
+            ) : (
+              <OpenStatusText status={organization.openStatus} />
+            )}
+          </Row>
+        </View>
+      </Touchable>
+      {hasControls && (
+        <View style={styles.controls}>
+          {onRoute && (
+            <IconButton
+              icon="navigate"
+              variant="muted"
+              color="primary"
+              label={t('map.route.actionFor', { name })}
+              onPress={() => onRoute(organization)}
+            />
+          )}
+          {accessory}
+          {distance}
+        </View>
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  mainBeforeControls: { paddingRight: 0 },
+  texts: { flex: 1, gap: 1 },
+  titleRow: { alignItems: 'baseline' },
+  name: { flex: 1 },
+  statusRow: { rowGap: 0 },
+  controls: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
+  },
+});
