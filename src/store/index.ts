@@ -12,6 +12,7 @@ import { rateSelectionSlice } from './rateSelection';
 import { searchHistorySlice } from './searchHistory';
 import { sessionSlice } from './session';
 import { uploadQueueSlice } from './uploadQueue';
+import { userPositionSlice } from './userPosition';
 
 import type { Device } from '@/device';
 import { api } from '@/services/generated';
@@ -36,6 +37,7 @@ function createStore(environment: StoreEnvironment) {
       searchHistory: persistSlice(searchHistorySlice, storage),
       session: persistSlice(sessionSlice, secureStorage),
       uploadQueue: persistSlice(uploadQueueSlice, storage, { whitelist: ['items'] }),
+      userPosition: userPositionSlice.reducer,
     }),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
