@@ -10,8 +10,8 @@ from qalada.features.blocks import service
 from qalada.features.blocks.schemas import BlockedUser
 from qalada.runtime import CurrentRuntime
 
-# The reads that leave out blocked authors.
-DEPENDENT_TAGS: list[str | Enum] = ["reviews", "media"]
+# The reads that leave out or count blocked authors.
+DEPENDENT_TAGS: list[str | Enum] = ["reviews", "media", "summary"]
 
 router = APIRouter(prefix="/me/blocks", tags=["blocks"])
 

@@ -21,7 +21,7 @@ async def list_favorites(
         return await service.list_favorites(connection, runtime, user.id, query)
 
 
-@router.put("/{organizationId}", status_code=204)
+@router.put("/{organizationId}", status_code=204, tags=["summary"])
 async def add_favorite(
     organization_id: Annotated[UUID, Path(alias="organizationId")],
     user: CurrentUser,
@@ -31,7 +31,7 @@ async def add_favorite(
         await service.add_favorite(connection, runtime, user.id, organization_id)
 
 
-@router.delete("/{organizationId}", status_code=204)
+@router.delete("/{organizationId}", status_code=204, tags=["summary"])
 async def remove_favorite(
     organization_id: Annotated[UUID, Path(alias="organizationId")],
     user: CurrentUser,
