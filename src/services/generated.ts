@@ -154,14 +154,14 @@ const injectedRtkApi = api
           url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
           method: "PUT",
         }),
-        invalidatesTags: ["blocks", "reviews", "media"],
+        invalidatesTags: ["blocks", "reviews", "media", "summary"],
       }),
       unblockUser: build.mutation<UnblockUserResponse, UnblockUserArgs>({
         query: (queryArg) => ({
           url: `/me/blocks/${encodeURIComponent(String(queryArg.userId))}`,
           method: "DELETE",
         }),
-        invalidatesTags: ["blocks", "reviews", "media"],
+        invalidatesTags: ["blocks", "reviews", "media", "summary"],
       }),
       listCategories: build.query<ListCategoriesResponse, ListCategoriesArgs>({
         query: () => ({ url: `/categories` }),
@@ -200,7 +200,7 @@ const injectedRtkApi = api
           url: `/me/favorites/${encodeURIComponent(String(queryArg.organizationId))}`,
           method: "PUT",
         }),
-        invalidatesTags: ["favorites"],
+        invalidatesTags: ["favorites", "summary"],
       }),
       removeFavorite: build.mutation<
         RemoveFavoriteResponse,
@@ -210,7 +210,7 @@ const injectedRtkApi = api
           url: `/me/favorites/${encodeURIComponent(String(queryArg.organizationId))}`,
           method: "DELETE",
         }),
-        invalidatesTags: ["favorites"],
+        invalidatesTags: ["favorites", "summary"],
       }),
       listMedia: build.query<ListMediaResponse, ListMediaArgs>({
         query: (queryArg) => ({

@@ -9,6 +9,8 @@ import { offlineCacheSlice } from './offlineCache';
 import { persistOfflineCache, persistSlice } from './persistence';
 import { preferencesSlice } from './preferences';
 import { rateSelectionSlice } from './rateSelection';
+import { reviewDraftsSlice } from './reviewDrafts';
+import { revocationQueueSlice } from './revocationQueue';
 import { searchHistorySlice } from './searchHistory';
 import { sessionSlice } from './session';
 import { uploadQueueSlice } from './uploadQueue';
@@ -34,6 +36,8 @@ function createStore(environment: StoreEnvironment) {
       offlineCache: persistOfflineCache(offlineCacheSlice, storage),
       preferences: persistSlice(preferencesSlice, storage),
       rateSelection: persistSlice(rateSelectionSlice, storage),
+      reviewDrafts: persistSlice(reviewDraftsSlice, storage, { throttle: 250 }),
+      revocationQueue: persistSlice(revocationQueueSlice, secureStorage),
       searchHistory: persistSlice(searchHistorySlice, storage),
       session: persistSlice(sessionSlice, secureStorage),
       uploadQueue: persistSlice(uploadQueueSlice, storage, { whitelist: ['items'] }),

@@ -4,6 +4,7 @@ import { useConnectivityMonitor } from './useConnectivityMonitor';
 import { useFavoritesPrefetch } from './useFavoritesPrefetch';
 import { useLiveUpdates } from './useLiveUpdates';
 import { useRateAlertNotifications } from './useRateAlertNotifications';
+import { useSessionRevocation } from './useSessionRevocation';
 import { useUploadQueueRunner } from './useUploadQueueRunner';
 
 import { useGetConfigQuery } from '@/services/generated';
@@ -13,6 +14,7 @@ export function useBackgroundTasks(): void {
   useGetConfigQuery();
   useConnectivityMonitor();
   useAccountSync();
+  useSessionRevocation();
   useFavoritesPrefetch();
   useLiveUpdates();
   useRateAlertNotifications();
