@@ -1,6 +1,30 @@
+// Lets this file import the TypeScript modules in plugins/.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
+import { PERMISSION_TEXTS } from './plugins/permissionTexts';
+
 const BRAND_COLOR = '#076B7D';
+const DARK_BRAND_COLOR = '#0B4450';
+const APPLICATION_ID = 'kz.qalada.app';
+
+const RELEASE_PROFILES = ['preview', 'production'];
+const RELEASE_VARIABLES = [
+  'EXPO_PUBLIC_API_URL',
+  'GOOGLE_MAPS_ANDROID_API_KEY',
+  'GOOGLE_MAPS_IOS_API_KEY',
+  'EAS_PROJECT_ID',
+];
+
+const { env } = process;
+
+if (RELEASE_PROFILES.includes(env.EAS_BUILD_PROFILE ?? '')) {
+  const missingNames = RELEASE_VARIABLES.filter((name) => !env[name]);
+  if (missingNames.length > 0) {
+    throw new Error(`The ${env.EAS_BUILD_PROFILE} build needs ${missingNames.join(', ')}.`);
+  }
+}
 
 const config: ExpoConfig = {
   name: 'Qalada',
@@ -11,13 +35,68 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'kz.qalada.app' },
-  android: { package: 'kz.qalada.app' },
+  locales: { ru: { ios: PERMISSION_TEXTS.ru }, kk: { ios: PERMISSION_TEXTS.kk } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      ...PERMISSION_TEXTS.ru,
+      CFBundleDevelopmentRegion: 'ru',
+      CFBundleAllowMixedLocalizations: true,
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // Expo's push service reaches Android through Firebase Cloud Messaging, which needs this file.
+    googleServicesFile: env.GOOGLE_SERVICES_JSON,
+    // A backup would copy an account's cache and drafts off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries declare these; the system's calendar form and photo picker need none of them.
+    blockedPermissions: [
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
   plugins: [
     'expo-router',
-    ['expo-splash-screen', { image: './assets/splash-icon.png', backgroundColor: BRAND_COLOR }],
+    'expo-calendar',
+    'expo-image-picker',
+    'expo-speech-recognition',
+    'expo-video',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-location',
+      { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: DARK_BRAND_COLOR },
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_API_KEY,
+        iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_API_KEY,
+      },
+    ],
+    './plugins/withNavigationApps',
   ],
   experiments: { typedRoutes: true },
+  extra: { eas: { projectId: env.EAS_PROJECT_ID } },
 };
 
 export default config;
