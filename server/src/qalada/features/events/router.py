@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from qalada.core.pagination import Page
+from qalada.features.accounts.locking import lock_account
 from qalada.features.auth.dependencies import CurrentEditor, OptionalUser
 from qalada.features.events import editing, service
 from qalada.features.events.schemas import (
@@ -51,6 +52,7 @@ async def create_event(
     body: EventCreate, editor: CurrentEditor, runtime: CurrentRuntime
 ) -> EditorEvent:
     async with runtime.database.begin() as connection:
+        await lock_account(connection, editor.id)
         return await editing.create_event(connection, runtime, body, editor.id)
 
 

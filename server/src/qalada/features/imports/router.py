@@ -10,6 +10,7 @@ from fastapi.responses import FileResponse
 
 from qalada.core.pagination import Page, PageQuery
 from qalada.core.uploads import describe_upload_body, receive_upload
+from qalada.features.accounts.locking import lock_account
 from qalada.features.auth.dependencies import CurrentEditor
 from qalada.features.imports import export, service
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT
@@ -56,6 +57,7 @@ async def create_organization_import(
         content = await asyncio.to_thread(upload.file.read)
     table = await asyncio.to_thread(open_table, content, ORGANIZATION_LAYOUT)
     async with runtime.database.begin() as connection:
+        await lock_account(connection, editor.id)
         import_id = await service.queue_import(
             connection,
             file_name=upload.filename,

@@ -12,11 +12,11 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from qalada.core.errors import NotFoundError
 from qalada.core.keyset import apply_keyset, build_keyset_parameters
 from qalada.core.pagination import Page, PageQuery, create_page
+from qalada.features.accounts.locking import lock_account
 from qalada.features.media.rules import create_file_token, is_valid_file_token
 from qalada.features.media.schemas import OwnMedia, PublicMedia
 from qalada.features.rate_limits.service import consume_rate_limit
 from qalada.features.reviews.limits import REPORT_LIMIT
-from qalada.features.reviews.locking import lock_account
 from qalada.integrations.file_storage import FileGroup
 from qalada.models.media import MediaItem, MediaReport, MediaStatus
 from qalada.models.user import User, UserBlock

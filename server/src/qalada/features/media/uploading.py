@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from qalada.core.database import acquire_transaction_lock
 from qalada.core.language import Message
 from qalada.core.uploads import Upload
+from qalada.features.accounts.locking import lock_account
 from qalada.features.media.decoding import run_decoder
 from qalada.features.media.files import generate_file_name, try_lock_files
 from qalada.features.media.photos import convert_photo
@@ -19,7 +20,6 @@ from qalada.features.media.rules import PHOTO_BOUNDS, THUMB_BOUNDS
 from qalada.features.media.schemas import MediaUploadFields, OwnMedia
 from qalada.features.media.service import OWN_STATEMENT, resolve_file_urls
 from qalada.features.rate_limits.service import RateLimit, consume_rate_limit, release_rate_limits
-from qalada.features.reviews.locking import lock_account
 from qalada.integrations.file_storage import FileGroup
 from qalada.models.media import MediaItem, MediaStatus, MediaType
 from qalada.runtime import Runtime

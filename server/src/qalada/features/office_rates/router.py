@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query
 
 from qalada.core.pagination import Page
+from qalada.features.accounts.locking import lock_account
 from qalada.features.auth.dependencies import CurrentEditor
 from qalada.features.office_rates import editing, service
 from qalada.features.office_rates.schemas import (
@@ -51,6 +52,7 @@ async def save_office_rates(
     are far from the official rate, and their rows are accepted with `confirmed`.
     """
     async with runtime.database.begin() as connection:
+        await lock_account(connection, editor.id)
         return await editing.save_rates(connection, body.items, editor.id, runtime.now)
 
 

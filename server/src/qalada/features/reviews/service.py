@@ -7,10 +7,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
+from qalada.features.accounts.locking import lock_account
 from qalada.features.organizations.errors import OrganizationArchivedError
 from qalada.features.rate_limits.service import consume_rate_limit
 from qalada.features.reviews.limits import REPORT_LIMIT, REVIEW_LIMIT
-from qalada.features.reviews.locking import lock_account
 from qalada.features.reviews.ratings import recount_ratings
 from qalada.features.reviews.reading import OWN_REVIEW_STATEMENT
 from qalada.features.reviews.rules import REPORT_THRESHOLD
