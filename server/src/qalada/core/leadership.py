@@ -2,9 +2,8 @@
 
 import asyncio
 
-import asyncpg
-
 from qalada.core.database import Database
+from qalada.core.watchdog import DriverConnection
 
 LOCK_QUERY = "SELECT pg_try_advisory_lock(hashtextextended('worker_leader', 0))"
 QUERY_TIMEOUT_SECONDS = 10
@@ -15,7 +14,7 @@ class Leadership:
 
     def __init__(self, database: Database) -> None:
         self.database = database
-        self.connection: asyncpg.Connection[asyncpg.Record] | None = None
+        self.connection: DriverConnection | None = None
         # A connection runs one query at a time.
         self.connection_lock = asyncio.Lock()
 

@@ -1,15 +1,35 @@
 """Configuration, read from environment variables and validated at start."""
 
+import re
 from datetime import timedelta, timezone
+from email.policy import default as email_policy
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, Self
 
 from pydantic import AfterValidator, Field, HttpUrl, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+DEFAULT_POOL_SIZE = 10
+EMAIL_PATTERN = r"[\w.+-]+@[\w.-]+"
+
 
 def normalize_base_url(url: str) -> str:
     return str(HttpUrl(url)).rstrip("/")
+
+
+def validate_sender(sender: str) -> str:
+    # The header parser raises assorted errors on malformed input, so the shape is checked first.
+    is_valid = re.fullmatch(rf"{EMAIL_PATTERN}|[^<>@\r\n]*<{EMAIL_PATTERN}>", sender)
+    if not is_valid or email_policy.header_factory("From", sender).defects:
+        raise ValueError("expected user@example.com or Name <user@example.com>")
+    return sender
+
+
+def validate_networks(networks: str) -> str:
+    for network in networks.split(","):
+        ip_network(network.strip())
+    return networks
 
 
 BaseUrl = Annotated[str, AfterValidator(normalize_base_url)]
@@ -21,6 +41,8 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True, frozen=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    # The import and the video conversion hold two connections each.
+    database_pool_size: int = Field(default=DEFAULT_POOL_SIZE, ge=5)
 
     city_name_ru: str = "Астана"
     city_name_kk: str = "Астана"
@@ -55,15 +77,15 @@ class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: BaseUrl
     media_directory: Path
-    contact_email: str
+    contact_email: str = Field(pattern=f"^{EMAIL_PATTERN}$")
 
     # Comma-separated lists.
-    trusted_proxies: str | None = None
+    trusted_proxies: Annotated[str, AfterValidator(validate_networks)] | None = None
     cors_origins: str | None = None
 
     smtp_host: str
-    smtp_port: int = 587
-    smtp_from: str
+    smtp_port: int = Field(default=587, ge=1, le=65535)
+    smtp_from: Annotated[str, AfterValidator(validate_sender)]
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
@@ -74,3 +96,9 @@ class Settings(DatabaseSettings):
     national_bank_url: BaseUrl = "https://nationalbank.kz"
     expo_push_url: BaseUrl = "https://exp.host"
     expo_access_token: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def check_smtp_credentials(self) -> Self:
+        if (self.smtp_username is None) != (self.smtp_password is None):
+            raise ValueError("SMTP_USERNAME and SMTP_PASSWORD must be set together")
+        return self
