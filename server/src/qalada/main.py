@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import APIRouter, Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
@@ -18,6 +19,7 @@ from qalada.core.settings import Settings
 from qalada.features.accounts import router as accounts
 from qalada.features.alerts import router as alerts
 from qalada.features.auth import router as auth
+from qalada.features.auth.access import EDITOR_PREFIX, check_route_access
 from qalada.features.auth.dependencies import require_editor
 from qalada.features.blocks import router as blocks
 from qalada.features.categories import router as categories
@@ -83,18 +85,23 @@ EDITOR_ROUTERS: list[APIRouter] = [
     tags.editor_router,
 ]
 
+logger = structlog.get_logger()
+
 
 def create_app(
     settings: Settings, integrations: Integrations, clock: Clock = get_system_time
 ) -> FastAPI:
-    runtime = Runtime(settings, integrations, Database(settings.database_url), clock)
+    database = Database(settings.database_url, settings.database_pool_size)
+    runtime = Runtime(settings, integrations, database, clock)
     broadcaster = Broadcaster(runtime.database)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         async with broadcaster.run_listener():
+            logger.info("api_started")
             yield
-        await runtime.database.aclose()
+        await database.aclose()
+        logger.info("api_stopped")
 
     app = FastAPI(
         title="Qalada",
@@ -107,12 +114,12 @@ def create_app(
     )
     app.state.runtime = runtime
     app.state.broadcaster = broadcaster
-    register_error_handlers(app)
+    register_error_handlers(app, check_route_access)
     add_middleware(app, settings)
     for router in ROUTERS:
         app.include_router(router)
     for router in EDITOR_ROUTERS:
-        app.include_router(router, prefix="/editor", dependencies=[Depends(require_editor)])
+        app.include_router(router, prefix=EDITOR_PREFIX, dependencies=[Depends(require_editor)])
     return app
 
 

@@ -1,5 +1,7 @@
 """Renders every failure as `{code, message, fields?}` in the request's language."""
 
+from collections.abc import Awaitable, Callable
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -7,6 +9,7 @@ from starlette.exceptions import HTTPException
 
 from qalada.core.errors import (
     ApiError,
+    BodyTooLargeError,
     InvalidFieldsError,
     InvalidInputError,
     MethodNotAllowedError,
@@ -16,9 +19,8 @@ from qalada.core.language import parse_accept_language
 from qalada.core.schemas import ResponseModel
 from qalada.core.validation_messages import describe_validation_error
 
-# The statuses that the framework raises by itself; 400 is a body that it could not parse.
+# The statuses that the router raises by itself.
 FRAMEWORK_ERRORS: dict[int, type[ApiError]] = {
-    400: InvalidInputError,
     404: NotFoundError,
     405: MethodNotAllowedError,
 }
@@ -38,9 +40,24 @@ def create_error_response(request: Request, error: ApiError) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), error.status_code, error.headers)
 
 
-def register_error_handlers(app: FastAPI) -> None:
+def register_error_handlers(
+    app: FastAPI, check_access: Callable[[Request], Awaitable[None]]
+) -> None:
+    """`check_access` raises the error that takes precedence over an unreadable body."""
+
+    async def reject_body(request: Request, error: ApiError) -> JSONResponse:
+        try:
+            await check_access(request)
+        except ApiError as access_error:
+            return create_error_response(request, access_error)
+        return create_error_response(request, error)
+
     @app.exception_handler(HTTPException)
     async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+        if isinstance(error, BodyTooLargeError):
+            return await reject_body(request, error)
+        if error.status_code == 400:
+            return await reject_body(request, InvalidInputError())
         if isinstance(error, ApiError):
             return create_error_response(request, error)
         api_error = FRAMEWORK_ERRORS.get(error.status_code, ApiError)()
@@ -58,6 +75,8 @@ def register_error_handlers(app: FastAPI) -> None:
                 # A link with a malformed ID refers to nothing.
                 return create_error_response(request, NotFoundError())
             fields[".".join(map(str, path)) or source] = describe_validation_error(detail)
+        if error.errors()[0]["type"] == "json_invalid":
+            return await reject_body(request, InvalidFieldsError(fields))
         return create_error_response(request, InvalidFieldsError(fields))
 
     @app.exception_handler(Exception)
