@@ -10,13 +10,13 @@ import pytest
 from pydantic import SecretStr
 from sqlalchemy import func, select
 
+from dev.fakes.loopback import serve_handler
 from dev.fakes.quote_feed import API_KEY
 from qalada.features.quotes.service import find_latest_sample
 from qalada.models.alert import PendingPush
 from qalada.models.quote import QuoteSymbol
 from qalada.runtime import create_integrations
 from qalada.worker import run_worker
-from tests.support.loopback import serve_handler
 from tests.support.rates import subscribe_user
 
 TIMEOUT_SECONDS = 20

@@ -1,0 +1,1 @@
+"""Checks that run the server as an operator does, on loopback ports."""
