@@ -1,13 +1,14 @@
 """The background worker. Any number of workers may run against one database."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterable
 from dataclasses import dataclass
 from datetime import UTC, datetime
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from qalada.core.database import DatabaseUnavailableError
 from qalada.core.leadership import Leadership
 from qalada.core.settings import Settings
 from qalada.features.alerts.jobs import (
@@ -27,6 +28,7 @@ HOUR_SECONDS = 3600
 QUEUE_POLL_SECONDS = 1
 OFFICIAL_RATE_POLL_SECONDS = 600
 RECEIPT_POLL_SECONDS = 300
+SHUTDOWN_TIMEOUT_SECONDS = 30
 
 logger = structlog.get_logger()
 
@@ -68,12 +70,23 @@ async def run_job(
         try:
             if not job.is_leader_only or await leadership.try_acquire():
                 await job.function(runtime)
+        except DatabaseUnavailableError:
+            logger.warning("job_postponed", job=job.function.__name__)
         except Exception:
             logger.exception("job_failed", job=job.function.__name__)
 
 
+async def wait_for_jobs(locks: Iterable[asyncio.Lock]) -> None:
+    for lock in locks:
+        async with lock:
+            pass
+
+
 async def run_worker(runtime: Runtime, stop_requested: asyncio.Event) -> None:
-    """Run the jobs until `stop_requested` is set, then wait for those in progress."""
+    """Run the jobs until `stop_requested` is set, then wait for those in progress.
+
+    A job that exceeds SHUTDOWN_TIMEOUT_SECONDS is cancelled, and the next worker resumes it.
+    """
     scheduler = AsyncIOScheduler(timezone=UTC)
     leadership = Leadership(runtime.database)
     locks = {job: asyncio.Lock() for job in list_jobs(runtime.settings)}
@@ -89,9 +102,15 @@ async def run_worker(runtime: Runtime, stop_requested: asyncio.Event) -> None:
             max_instances=2,
         )
     scheduler.start()
+    logger.info("worker_started")
     await stop_requested.wait()
     scheduler.pause()
-    for lock in locks.values():
-        await lock.acquire()
+    try:
+        await asyncio.wait_for(wait_for_jobs(locks.values()), SHUTDOWN_TIMEOUT_SECONDS)
+    except TimeoutError:
+        logger.warning("worker_shutdown_timed_out")
+    # Cancels the jobs that are still running.
     scheduler.shutdown()
+    await wait_for_jobs(locks.values())
     leadership.release()
+    logger.info("worker_stopped")

@@ -1,19 +1,28 @@
 import asyncio
 import signal
+from typing import Annotated
 
 import typer
 import uvicorn
 
-from qalada.cli.support import exit_on_database_error, load_settings, run_with_database
+from qalada.cli.support import (
+    exit_on_database_error,
+    exit_with_error,
+    load_server_settings,
+    load_settings,
+    run_with_database,
+)
 from qalada.core.clock import get_system_time
 from qalada.core.database import Database
 from qalada.core.logging import configure_logging
-from qalada.core.settings import DatabaseSettings, Settings
-from qalada.migrations import upgrade_database
+from qalada.core.settings import DatabaseSettings
+from qalada.migrations import UnsupportedEncodingError, upgrade_database
 from qalada.runtime import Runtime, create_integrations
 from qalada.worker import run_worker
 
 GRACEFUL_SHUTDOWN_SECONDS = 30
+# /live ignores what clients send.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 commands = typer.Typer()
 
@@ -21,15 +30,22 @@ commands = typer.Typer()
 @commands.command("migrate")
 def migrate_schema() -> None:
     """Upgrade the database schema."""
-    with exit_on_database_error():
-        upgrade_database(load_settings(DatabaseSettings).database_url)
+    try:
+        with exit_on_database_error():
+            upgrade_database(load_settings(DatabaseSettings).database_url)
+    except UnsupportedEncodingError as error:
+        exit_with_error(str(error))
     typer.echo("The schema is up to date.")
 
 
 @commands.command("serve")
-def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+def serve_api(
+    host: Annotated[str, typer.Option(help="The address to bind.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=0, max=65535)] = 8000,
+    workers: Annotated[int, typer.Option(min=1, help="The number of API processes.")] = 1,
+) -> None:
     """Run the HTTP API."""
-    load_settings(Settings)
+    load_server_settings()
     configure_logging()
     uvicorn.run(
         "qalada.main:create_production_app",
@@ -43,13 +59,14 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         # The application reads forwarded headers itself, from TRUSTED_PROXIES only.
         proxy_headers=False,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
 
 
 @commands.command("worker")
 def start_worker() -> None:
     """Run the background jobs."""
-    settings = load_settings(Settings)
+    settings = load_server_settings()
     configure_logging()
 
     async def run_until_signal(database: Database) -> None:

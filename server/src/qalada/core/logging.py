@@ -1,20 +1,33 @@
 """JSON logs on standard error."""
 
 import logging
+import re
 import sys
 import time
 
 import structlog
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+from structlog.typing import EventDict, Processor
+
+EMAIL_ADDRESS = re.compile(r"[\w.+'-]{1,64}@[\w.-]+")
 
 logger = structlog.get_logger()
 
 
+def redact_email_addresses(_logger: object, _level: str, entry: EventDict) -> EventDict:
+    """PostgreSQL quotes the offending value in an error, and a client chooses the path."""
+    for key, value in entry.items():
+        if isinstance(value, str) and "@" in value:
+            entry[key] = EMAIL_ADDRESS.sub("[email]", value)
+    return entry
+
+
 def configure_logging() -> None:
-    processors: list[structlog.typing.Processor] = [
+    processors: list[Processor] = [
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
+        redact_email_addresses,
     ]
     renderer = structlog.processors.JSONRenderer(ensure_ascii=False)
     structlog.configure(
@@ -29,6 +42,7 @@ def configure_logging() -> None:
         structlog.stdlib.ProcessorFormatter(foreign_pre_chain=processors, processor=renderer)
     )
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
+    logging.captureWarnings(True)
 
 
 class RequestLogMiddleware:

@@ -23,6 +23,7 @@ from qalada.core.schemas import RequestModel
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_FIELD_COUNT = 10
+FULL_DISK_ERROR_NUMBERS = (errno.ENOSPC, errno.EDQUOT)
 
 FILE_REQUIRED = Message(ru="Выберите файл.", kk="Файлды таңдаңыз.")
 
@@ -62,7 +63,7 @@ def translate_full_disk_error() -> Iterator[None]:
     try:
         yield
     except OSError as error:
-        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+        if error.errno not in FULL_DISK_ERROR_NUMBERS:
             raise
         logger.error("disk_full", reason=repr(error))
         raise StorageFullError from error

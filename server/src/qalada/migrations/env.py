@@ -1,10 +1,11 @@
 import asyncio
 
 from alembic import context
-from sqlalchemy import Connection
+from sqlalchemy import Connection, text
 
 from qalada.core.database import Database, acquire_transaction_lock
 from qalada.core.settings import DatabaseSettings
+from qalada.migrations import UnsupportedEncodingError
 from qalada.models.base import Base
 
 
@@ -18,6 +19,9 @@ async def migrate_database() -> None:
     database = Database(url)
     try:
         async with database.begin() as connection:
+            encoding = await connection.scalar(text("SHOW server_encoding"))
+            if encoding != "UTF8":
+                raise UnsupportedEncodingError(str(encoding))
             # Several machines may migrate at once during a deployment.
             await acquire_transaction_lock(connection, "migrations")
             await connection.run_sync(run_migrations)
