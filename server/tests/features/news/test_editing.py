@@ -29,6 +29,22 @@ async def test_publication_time_survives_an_edit(editor, clock):
     assert edited["publishedAt"] == article["publishedAt"]
 
 
+@pytest.mark.parametrize(
+    ("stored", "status", "expected"),
+    [
+        ("2027-02-01T00:00:00Z", "published", "2027-01-13T07:00:00Z"),
+        ("2027-02-01T00:00:00Z", "draft", None),
+        ("2027-01-01T00:00:00Z", "published", "2027-01-01T00:00:00Z"),
+    ],
+)
+async def test_null_cancels_only_a_future_publication_time(editor, stored, status, expected):
+    article = await create_article(editor, publishedAt=stored)
+
+    edited = get_json(await replace_article(editor, article, status=status, publishedAt=None))
+
+    assert edited["publishedAt"] == expected
+
+
 async def test_update_from_an_outdated_version_is_refused(editor):
     article = await create_article(editor)
     await replace_article(editor, article, title="Первая правка")

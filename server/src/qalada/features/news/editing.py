@@ -75,7 +75,5 @@ def build_column_values(
     runtime: Runtime, article: NewsCreate, stored_published_at: datetime | None
 ) -> dict[str, Any]:
     return build_publication_values(runtime, article) | {
-        "published_at": resolve_published_at(
-            article.status, article.published_at, stored_published_at, runtime.now
-        ),
+        "published_at": resolve_published_at(article, stored_published_at, runtime.now),
     }
