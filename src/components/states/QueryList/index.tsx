@@ -15,10 +15,9 @@ import type { ListState } from '@/hooks/usePagedQuery';
 import { useStyles, useTheme } from '@/hooks/useTheme';
 import { spacing, type Theme } from '@/theme';
 
-
 interface Props<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'numColumns' | 'contentContainerStyle'
+  'getItemType' | 'numColumns' | 'contentContainerStyle' | 'ListHeaderComponentStyle'
 > {
   query: ListState<Item>;
   getKey: (item: Item) => string;

@@ -7,16 +7,17 @@ import { Icon } from '../Icon';
 import { useStyles } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
 
-
 interface Props extends Pick<ImageProps, 'alt' | 'contentFit'> {
   url: string | null | undefined;
   /** A smaller version, usually already cached, shown until `url` loads. */
   previewUrl?: string | null;
+  /** Identifies the image in the cache when `url` carries a signature that changes. */
+  cacheKey?: string | null;
   style: StyleProp<ViewStyle>;
 }
 
 /** A cached remote image. A neutral tile shows while it loads and if it is missing. */
-export function Picture({ url, previewUrl, style, ...imageProps }: Props): ReactNode {
+export function Picture({ url, previewUrl, cacheKey, style, ...imageProps }: Props): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.frame, style]}>
@@ -24,10 +25,10 @@ export function Picture({ url, previewUrl, style, ...imageProps }: Props): React
       {url ? (
         <Image
           {...imageProps}
-          source={url}
+          source={{ uri: url, cacheKey: cacheKey ?? undefined }}
           placeholder={previewUrl}
           placeholderContentFit={imageProps.contentFit ?? 'cover'}
-          recyclingKey={url}
+          recyclingKey={cacheKey ?? url}
           cachePolicy="memory-disk"
           transition={150}
           style={StyleSheet.absoluteFill}
