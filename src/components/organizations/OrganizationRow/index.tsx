@@ -13,9 +13,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useDistanceText } from '@/hooks/useUserPosition';
+import { getLocalName } from '@/locales';
 import type { OrganizationSummary } from '@/services/generated';
 import { spacing } from '@/theme';
-import { getCategoryName } from '@/utils/categoryName';
 
 interface Props {
   organization: OrganizationSummary;
@@ -38,7 +38,7 @@ export const OrganizationRow = memo(function OrganizationRow({
   const language = useLanguage();
   const distanceText = useDistanceText(organization);
   const { id, name, category, address } = organization;
-  const details = [category && getCategoryName(category, language), address].filter(Boolean);
+  const details = [category && getLocalName(category, language), address].filter(Boolean);
   const hasControls = Boolean(onRoute ?? accessory);
   const distance = distanceText && (
     <Text variant={hasControls ? 'badge' : 'caption'} weight="regular" color="textSecondary">
