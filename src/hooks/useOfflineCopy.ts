@@ -9,6 +9,8 @@ import { getCacheKey } from '@/store/responseCache';
 export interface QueryOptions {
   /** Whether the response is kept for offline reading. Defaults to true. */
   persist?: boolean;
+  /** Identifies the offline copy in place of the arguments, such as without the user's position. */
+  offlineArgs?: object;
   /** Shows the previous arguments' data while the new ones load, as in search as you type. */
   keepPreviousData?: boolean;
   pollingInterval?: number;
@@ -45,10 +47,18 @@ interface OfflineCopyOptions<Data> extends QueryOptions {
 /** Stores each response of `result`, and stands in for it while there is none. */
 export function useOfflineCopy<Data>(
   result: QueryResult<Data>,
-  { endpointName, args, trim, persist = true, keepPreviousData }: OfflineCopyOptions<Data>,
+  {
+    endpointName,
+    args,
+    offlineArgs,
+    trim,
+    persist = true,
+    keepPreviousData,
+  }: OfflineCopyOptions<Data>,
 ): QuerySnapshot<Data> {
   const dispatch = useAppDispatch();
-  const key = persist && args !== skipToken ? getCacheKey(endpointName, args) : undefined;
+  const key =
+    persist && args !== skipToken ? getCacheKey(endpointName, offlineArgs ?? args) : undefined;
   const { currentData, fulfilledTimeStamp, isFetching } = result;
   const cached = useAppSelector((state) =>
     key && currentData === undefined ? state.offlineCache.entries[key] : undefined,
