@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StatusChips } from '../StatusChips';
+
 import { PinnedFooter } from '@/components/layout/FormPage';
 import { QueryList } from '@/components/states/QueryList';
 import type { StateMessageProps } from '@/components/states/StateMessage';
 import { Button } from '@/components/ui/Button';
 import { CardRow } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Option } from '@/components/ui/SegmentedControl';
 import type { ListFilters } from '@/hooks/editor/useListFilters';
@@ -70,16 +71,11 @@ export function EditorList<Item extends { id: string }, Status>({
               onChangeText={filters.setSearchText}
             />
             {statusOptions.length > 0 && (
-              <ChipRow>
-                {statusOptions.map(({ value, label }) => (
-                  <Chip
-                    key={label}
-                    label={label}
-                    isSelected={value === filters.status}
-                    onPress={() => filters.setStatus(value)}
-                  />
-                ))}
-              </ChipRow>
+              <StatusChips
+                options={statusOptions}
+                value={filters.status}
+                onChange={filters.setStatus}
+              />
             )}
           </>
         }

@@ -1,0 +1,102 @@
+import { type ReactNode, useState } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { OrganizationSearchSheet } from '../OrganizationSearchSheet';
+import { PinPicker } from '../PinPicker';
+
+import { CardGroup } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import type { EventValues } from '@/hooks/editor/useEventForm';
+import type { OrganizationSummary } from '@/services/generated';
+import { selectCity } from '@/store/city';
+import { useAppSelector } from '@/store/hooks';
+import { spacing } from '@/theme';
+
+/** An event's place: free text, optionally linked to an organization or pinned on the map. */
+export function VenueFields({ form }: { form: UseFormReturn<EventValues> }): ReactNode {
+  const { t } = useTranslation();
+  const { control, setValue } = form;
+  const cityCenter = useAppSelector(selectCity).center;
+  const organization = useController({ control, name: 'organization' }).field;
+  const position = useController({ control, name: 'position' }).field;
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  function linkOrganization({ id, name }: OrganizationSummary): void {
+    organization.onChange({ id, name });
+    // Without a pin of its own, the event shows the organization's position.
+    position.onChange(null);
+    setValue('venueText', name, { shouldValidate: true });
+  }
+
+  return (
+    <View style={styles.fields}>
+      <FormTextField
+        control={control}
+        name="venueText"
+        label={t('editorContent.venue.label')}
+        placeholder={t('editorContent.venue.placeholder')}
+      />
+      <CardGroup>
+        {organization.value ? (
+          <Row gap={spacing.md} style={styles.linked}>
+            <Icon name="business" color="primary" />
+            <View style={styles.linkedText}>
+              <Text weight="semibold">{organization.value.name}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t('editorContent.venue.linked')}
+              </Text>
+            </View>
+            <IconButton
+              icon="close-circle"
+              color="textSecondary"
+              label={t('editorContent.venue.unlink')}
+              onPress={() => organization.onChange(null)}
+            />
+          </Row>
+        ) : (
+          <MenuRow
+            icon="business-outline"
+            label={t('editorContent.venue.link')}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsSearchOpen(true);
+            }}
+          />
+        )}
+        {(!organization.value || position.value) && (
+          <MenuRow
+            icon="location-outline"
+            label={t(`editorContent.venue.${position.value ? 'removePin' : 'addPin'}`)}
+            trailingIcon={position.value ? 'close' : 'add'}
+            onPress={() => position.onChange(position.value ? null : cityCenter)}
+          />
+        )}
+      </CardGroup>
+      {position.value && (
+        <Field label={t('map.place')} hideLabel hint={t('editorContent.venue.pinHint')}>
+          <PinPicker position={position.value} onChange={position.onChange} />
+        </Field>
+      )}
+      {isSearchOpen && (
+        <OrganizationSearchSheet
+          onSelect={linkOrganization}
+          onClose={() => setIsSearchOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.sm },
+  linked: { paddingLeft: 14, paddingVertical: spacing.sm },
+  linkedText: { flex: 1 },
+});

@@ -1,0 +1,419 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { endSession } from '@/store/sessionThunks';
+import { completeSignIn, enterText, press } from '@test/actions';
+import { acceptSignIn, buildSession } from '@test/factories/account';
+import {
+  buildEditorArticle,
+  buildEditorEvent,
+  buildEditorSummary,
+  buildModeratedMedia,
+  buildModeratedReview,
+  EDITOR_SESSION,
+} from '@test/factories/editorContent';
+import { setUpMemoryServer } from '@test/memoryServer';
+import { renderApp } from '@test/renderApp';
+
+const server = setUpMemoryServer();
+
+beforeEach(() => {
+  acceptSignIn(server, EDITOR_SESSION);
+  server.setReply('GET /editor/summary', buildEditorSummary());
+  server.setRows('/editor/news', [buildEditorArticle()]);
+  server.setRows('/editor/events', [buildEditorEvent()]);
+});
+
+function openEditor(path = '') {
+  return renderApp({ url: `/editor${path}`, session: EDITOR_SESSION });
+}
+
+async function waitForRequest(route, count = 1) {
+  await waitFor(() => expect(server.getRequests(route)).toHaveLength(count));
+  return server.getRequests(route).at(-1);
+}
+
+describe('the home screen', () => {
+  test('the moderation count sums pending and reported items', async () => {
+    const counts = { pendingMediaCount: 4, reportedMediaCount: 1, reportedReviewCount: 2 };
+    server.setReply('GET /editor/summary', buildEditorSummary(counts));
+
+    await openEditor();
+
+    expect(await screen.findByLabelText('Модерация, ждут решения: 7')).toBeOnTheScreen();
+  });
+
+  test('the drafts tile opens the list filtered by status', async () => {
+    await openEditor();
+
+    await press(/Черновики, в новостях/);
+
+    expect((await waitForRequest('GET /editor/news')).query.get('status')).toBe('draft');
+  });
+
+  test('a user without the role sees no editor area', async () => {
+    acceptSignIn(server);
+
+    await renderApp({ url: '/editor', session: buildSession() });
+
+    expect(await screen.findByText('Страница не найдена')).toBeOnTheScreen();
+  });
+});
+
+describe('the news list', () => {
+  test('typed text becomes the search query', async () => {
+    await openEditor('/news');
+
+    await enterText('Найти по заголовку', ' мост ');
+
+    expect((await waitForRequest('GET /editor/news', 2)).query.get('q')).toBe('мост');
+  });
+
+  test('a published item with a future time is shown as scheduled', async () => {
+    server.setRows('/editor/news', [buildEditorArticle({ publishedAt: '2099-01-01T00:00:00Z' })]);
+
+    await openEditor('/news');
+
+    expect(await screen.findByText('Запланировано')).toBeOnTheScreen();
+  });
+});
+
+describe('the news form', () => {
+  test.each([
+    ['Опубликовать', 'published'],
+    ['Черновик', 'draft'],
+  ])('"%s" creates an item with the status %s', async (button, status) => {
+    await openEditor('/news/new');
+    await enterText('Заголовок', 'Новый\nпарк ');
+
+    await press(button);
+
+    expect((await waitForRequest('POST /editor/news')).body).toMatchObject({
+      title: 'Новый парк',
+      publishedAt: null,
+      status,
+    });
+  });
+
+  test('an empty title is reported under its field and nothing is sent', async () => {
+    await openEditor('/news/new');
+
+    await press('Опубликовать');
+
+    expect(await screen.findByText('Заполните это поле.')).toBeOnTheScreen();
+    expect(server.getRequests('POST /editor/news')).toEqual([]);
+  });
+
+  test('a picked date and time are sent as city time', async () => {
+    await openEditor('/news/new');
+    await enterText('Заголовок', 'Анонс');
+    await press(/Время публикации, дата/);
+    await enterText('date picker', '2099-03-01');
+    await press(/Время публикации, время/);
+    await enterText('time picker', '02:30');
+
+    await press('Запланировать');
+
+    const { body } = await waitForRequest('POST /editor/news');
+    expect(body.publishedAt).toBe('2099-02-28T21:30:00.000Z');
+  });
+
+  test('the URL of an uploaded cover is saved with the item', async () => {
+    server.setReply('POST /editor/images', { url: 'https://example.com/cover.jpg' }, 201);
+    await openEditor('/news/article-1');
+    await press('Добавить обложку');
+    await screen.findByLabelText('Заменить обложку');
+
+    await press('Сохранить');
+
+    const { body } = await waitForRequest('PUT /editor/news/article-1');
+    expect(body.coverUrl).toBe('https://example.com/cover.jpg');
+  });
+
+  test('the toolbar formats the selected text', async () => {
+    await openEditor('/news/article-1');
+    const nativeEvent = { selection: { start: 0, end: 8 } };
+    fireEvent(await screen.findByLabelText('Текст'), 'selectionChange', { nativeEvent });
+
+    await press('Полужирный');
+
+    expect(await screen.findByDisplayValue('**Движение** уже запущено.')).toBeOnTheScreen();
+  });
+
+  test('the preview renders the Markdown', async () => {
+    await openEditor('/news/new');
+    await enterText('Текст', '## Подробности');
+
+    await press('Предпросмотр');
+
+    expect(await screen.findByText('Подробности')).toBeOnTheScreen();
+  });
+
+  test('deleting needs a confirmation', async () => {
+    await openEditor('/news/article-1');
+    await press('Удалить новость');
+    expect(server.getRequests('DELETE /editor/news/article-1')).toEqual([]);
+
+    await press('Удалить');
+
+    await waitForRequest('DELETE /editor/news/article-1');
+  });
+});
+
+describe('an unsent form', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openEditor('/news/new');
+    await enterText('Заголовок', 'Начатая новость');
+  });
+
+  test('it is restored with a note after an offline restart', async () => {
+    await app.restart({ hasNetwork: false });
+
+    expect(await screen.findByDisplayValue('Начатая новость')).toBeOnTheScreen();
+    expect(screen.getByText(/Мы восстановили/)).toBeOnTheScreen();
+  });
+
+  test('discarding empties the form', async () => {
+    await app.restart();
+
+    await press('Сбросить мои изменения');
+    await press('Сбросить');
+
+    await waitFor(() => expect(screen.getByLabelText('Заголовок')).toHaveDisplayValue(''));
+    expect(screen.queryByText(/Мы восстановили/)).toBeNull();
+  });
+
+  test('it survives a 401 and the sign-in', async () => {
+    server.fault = 'unauthorized';
+    await press('Опубликовать');
+    await screen.findByLabelText('Электронная почта');
+    server.fault = 'none';
+
+    await completeSignIn();
+    await press('Опубликовать');
+
+    expect((await waitForRequest('POST /editor/news', 2)).body.title).toBe('Начатая новость');
+  });
+
+  test('it is gone after a successful save', async () => {
+    await press('Опубликовать');
+    await screen.findByText('Опубликовано');
+
+    await app.restart();
+
+    expect(await screen.findByLabelText('Заголовок')).toHaveDisplayValue('');
+  });
+
+  test('the next account does not see it', async () => {
+    await act(async () => app.store.dispatch(endSession()));
+
+    await app.restart({ session: buildSession({ id: 'editor-2', role: 'editor' }) });
+
+    expect(await screen.findByLabelText('Заголовок')).toHaveDisplayValue('');
+  });
+});
+
+describe('a conflicting edit', () => {
+  const UPDATE = 'PUT /editor/news/article-1';
+  let app;
+
+  beforeEach(async () => {
+    app = await openEditor('/news/article-1');
+    await enterText('Заголовок', 'Мой заголовок');
+    const newerArticle = buildEditorArticle({
+      title: 'Их заголовок',
+      bodyMd: 'Их текст',
+      version: 2,
+    });
+    server.setRows('/editor/news', [newerArticle]);
+    server.setReply(UPDATE, { code: 'version_conflict', message: 'Конфликт' }, 409);
+    await press('Сохранить');
+    await screen.findByText(/уже изменил другой редактор/);
+  });
+
+  test('the typed text stays and saving is unavailable', () => {
+    expect(screen.getByDisplayValue('Мой заголовок')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Сохранить' })).toBeNull();
+  });
+
+  test('it is still reported after more typing and a restart', async () => {
+    await enterText('Заголовок', 'Мой второй заголовок');
+
+    await app.restart();
+
+    expect(await screen.findByText(/уже изменил другой редактор/)).toBeOnTheScreen();
+  });
+
+  test('keeping my version sends my fields over the newer record', async () => {
+    await press('Оставить мой вариант');
+    await press('Сохранить');
+
+    expect((await waitForRequest(UPDATE, 2)).body).toMatchObject({
+      title: 'Мой заголовок',
+      bodyMd: 'Их текст',
+      version: 2,
+    });
+  });
+
+  test('discarding shows the newer record', async () => {
+    await press('Сбросить мои изменения');
+    await press('Сбросить');
+
+    expect(await screen.findByDisplayValue('Их заголовок')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Сохранить' })).toBeOnTheScreen();
+  });
+});
+
+describe('the event form', () => {
+  const UPDATE = 'PUT /editor/events/event-1';
+
+  test('a new event needs a title, a category, a start and a venue', async () => {
+    await openEditor('/events/new');
+
+    await press('Опубликовать');
+
+    expect(await screen.findAllByText('Заполните это поле.')).toHaveLength(4);
+  });
+
+  test('choosing an organization links it and names the venue', async () => {
+    server.setRows('/organizations', [{ id: 'hall', name: 'Филармония', address: 'Абая, 5' }]);
+    await openEditor('/events/event-1');
+    await press('Выбрать из справочника');
+    await press(/Филармония/);
+
+    await press('Сохранить');
+
+    const { body } = await waitForRequest(UPDATE);
+    expect(body).toMatchObject({ organizationId: 'hall', venueText: 'Филармония' });
+  });
+
+  test('a pin is sent as the position of a free-text venue', async () => {
+    await openEditor('/events/event-1');
+    await press('Отметить на карте');
+
+    await press('Сохранить');
+
+    expect((await waitForRequest(UPDATE)).body).toMatchObject({ lat: 51.1282, lng: 71.4304 });
+  });
+
+  test('cancelling saves the event with the cancelled status', async () => {
+    await openEditor('/events/event-1');
+
+    await press('Статус…');
+    await press('Отменить событие');
+
+    expect((await waitForRequest(UPDATE)).body).toMatchObject({ status: 'cancelled', version: 1 });
+  });
+
+  test("the server's field error appears under its field", async () => {
+    const fields = { endsAt: 'Окончание должно быть позже начала.' };
+    server.setReply(UPDATE, { code: 'invalid_input', fields }, 422);
+    await openEditor('/events/event-1');
+
+    await press('Сохранить');
+
+    expect(await screen.findByText(fields.endsAt)).toBeOnTheScreen();
+  });
+});
+
+describe('moderation', () => {
+  const MEDIA_DECISION = 'PUT /editor/moderation/media/media-1';
+
+  function openMediaQueue(fields = {}) {
+    server.setRows('/editor/moderation/media', [buildModeratedMedia(fields)]);
+    return openEditor('/moderation');
+  }
+
+  test.each([
+    ['Опубликовать', {}],
+    ['Оставить', { status: 'approved', reportCount: 1 }],
+  ])('"%s" approves the item', async (button, fields) => {
+    await openMediaQueue(fields);
+
+    await press(button);
+
+    expect((await waitForRequest(MEDIA_DECISION)).body).toEqual({ status: 'approved' });
+  });
+
+  test.each([
+    ['pending', 'Отклонить', 'Отклонить с этой причиной'],
+    ['approved', 'Снять', 'Снять с публикации'],
+  ])('rejecting a %s item sends the reason', async (status, button, confirmButton) => {
+    await openMediaQueue({ status });
+
+    await press(button);
+    await press('Реклама');
+    await press(confirmButton);
+
+    const { body } = await waitForRequest(MEDIA_DECISION);
+    expect(body).toEqual({ status: 'rejected', rejectReason: 'Реклама' });
+  });
+
+  test('a failed rejection keeps the typed reason', async () => {
+    await openMediaQueue();
+    await press('Отклонить');
+    await enterText('Причина', 'Чужое фото');
+    server.fault = 'fail';
+
+    await press('Отклонить с этой причиной');
+
+    await screen.findByText('Попробуйте ещё раз чуть позже.');
+    expect(screen.getByDisplayValue('Чужое фото')).toBeOnTheScreen();
+  });
+
+  test('a converting video cannot be approved', async () => {
+    await openMediaQueue({ type: 'video', isConverting: true, fileUrl: null, thumbUrl: null });
+
+    expect(await screen.findByText(/Видео обрабатывается/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Опубликовать' })).toBeDisabled();
+  });
+
+  test('a video opens in the player', async () => {
+    await openMediaQueue({ type: 'video', durationSec: 12, fileUrl: 'https://example.com/a.mp4' });
+
+    await press('Смотреть видео');
+
+    expect(await screen.findByTestId('video:https://example.com/a.mp4')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Оставить', 'visible'],
+    ['Скрыть', 'hidden'],
+  ])('"%s" makes a reported review %s', async (button, status) => {
+    server.setRows('/editor/moderation/reviews', [buildModeratedReview()]);
+    await openEditor('/moderation?queue=reviews');
+
+    await press(button);
+
+    const { body } = await waitForRequest('PUT /editor/moderation/reviews/review-1');
+    expect(body).toEqual({ status });
+  });
+
+  test('an author is suspended after a confirmation', async () => {
+    server.setReply('PUT /editor/users/author-1/suspension', {});
+    await openMediaQueue();
+
+    await press('Запретить автору публиковать');
+    await press('Запретить');
+
+    expect(await screen.findByText('Публикации запрещены')).toBeOnTheScreen();
+  });
+
+  test('a suspension is lifted from the list of suspended users', async () => {
+    const user = {
+      id: 'author-1',
+      displayName: 'Данияр',
+      isSuspended: true,
+      createdAt: '2027-01-01',
+    };
+    server.setRows('/editor/users', [user]);
+    server.setReply('DELETE /editor/users/author-1/suspension', {});
+    await openEditor('/suspensions');
+
+    await press(/Данияр/);
+    await press('Снять запрет');
+
+    expect(await screen.findByText('Запрет снят')).toBeOnTheScreen();
+  });
+});
