@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayHoursSheet } from '../DayHoursSheet';
+
+import { CardGroup } from '@/components/ui/Card';
+import { Field } from '@/components/ui/Field';
+import { MenuRow } from '@/components/ui/MenuRow';
+import { useWeekdayName } from '@/hooks/editorDirectory/useWeekdayName';
+import {
+  type DayInterval,
+  DEFAULT_RANGE,
+  getDayMode,
+  getDayRanges,
+  replaceDays,
+  type TimeRange,
+  WEEK_DAYS,
+} from '@/utils/hoursEntry';
+
+interface Props {
+  /** An empty list means that the hours are unknown. */
+  value: DayInterval[];
+  onChange: (hours: DayInterval[]) => void;
+  error?: string;
+}
+
+export function HoursEditor({ value, onChange, error }: Props): ReactNode {
+  const { t } = useTranslation();
+  const getWeekdayName = useWeekdayName();
+  const [selection, setSelection] = useState<{ days: number[]; ranges: TimeRange[] }>();
+
+  function describeDay(day: number): string {
+    const ranges = getDayRanges(value, day);
+    return {
+      closed: t('editorDirectory.hours.modes.closed'),
+      allDay: t('editorDirectory.hours.allDay'),
+      intervals: ranges.map(({ open, close }) => `${open}–${close}`).join('\n'),
+    }[getDayMode(ranges)];
+  }
+
+  return (
+    <Field label={t('editorDirectory.hours.title')} error={error}>
+      {value.length === 0 ? (
+        <CardGroup>
+          <MenuRow
+            icon="time-outline"
+            label={t('editorDirectory.hours.set')}
+            description={t('editorDirectory.hours.unknownHint')}
+            onPress={() => setSelection({ days: WEEK_DAYS, ranges: [DEFAULT_RANGE] })}
+          />
+        </CardGroup>
+      ) : (
+        <CardGroup>
+          {WEEK_DAYS.map((day) => (
+            <MenuRow
+              key={day}
+              label={getWeekdayName(day, 'dddd')}
+              value={describeDay(day)}
+              onPress={() => setSelection({ days: [day], ranges: getDayRanges(value, day) })}
+            />
+          ))}
+          <MenuRow
+            icon="help-circle-outline"
+            label={t('editorDirectory.hours.clear')}
+            trailingIcon={null}
+            onPress={() => onChange([])}
+          />
+        </CardGroup>
+      )}
+      {selection && (
+        <DayHoursSheet
+          initialDays={selection.days}
+          initialRanges={selection.ranges}
+          onApply={(days, ranges) => onChange(replaceDays(value, days, ranges))}
+          onClose={() => setSelection(undefined)}
+        />
+      )}
+    </Field>
+  );
+}
