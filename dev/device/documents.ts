@@ -1,7 +1,17 @@
-import type { DocumentsAdapter } from '@/device/documents';
+import type { DocumentsAdapter, OutgoingSpreadsheet, PickedDocument } from '@/device/documents';
 
-export type FakeDocuments = DocumentsAdapter;
+export interface FakeDocuments extends DocumentsAdapter {
+  /** What the user picks; null cancels the picker. Its URI is a base64 `data:` URI. */
+  nextDocument: PickedDocument | null;
+  sharedSpreadsheets: OutgoingSpreadsheet[];
+}
 
 export function createFakeDocuments(): FakeDocuments {
-  return {};
+  const documents: FakeDocuments = {
+    nextDocument: null,
+    sharedSpreadsheets: [],
+    pickSpreadsheet: async () => documents.nextDocument,
+    shareSpreadsheet: async (spreadsheet) => void documents.sharedSpreadsheets.push(spreadsheet),
+  };
+  return documents;
 }

@@ -1,0 +1,99 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ImportSummary } from '../ImportSummary';
+
+import { ScrollPage } from '@/components/layout/ScrollPage';
+import { QueryList } from '@/components/states/QueryList';
+import { QueryView } from '@/components/states/QueryView';
+import { CardRow } from '@/components/ui/Card';
+import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { isImportActive } from '@/hooks/editorDirectory/useImports';
+import type { QueryState } from '@/hooks/useCachedQuery';
+import type { ImportIssue, OrganizationImportDetail, Severity } from '@/services/generated';
+import { radii, spacing } from '@/theme';
+
+const SEVERITIES: Severity[] = ['error', 'warning'];
+
+/** An import's summary above its errors and warnings by row number. */
+export function ImportReport({
+  query,
+}: {
+  query: QueryState<OrganizationImportDetail>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [chosenSeverity, setChosenSeverity] = useState<Severity>();
+  const report = query.data;
+
+  if (!report?.issues.length || isImportActive(report)) {
+    return (
+      <ScrollPage onRefresh={query.refresh}>
+        <QueryView query={query} skeleton={<SkeletonBlock height={200} radius={radii.card} />}>
+          {(loadedReport) => <ImportSummary report={loadedReport} />}
+        </QueryView>
+      </ScrollPage>
+    );
+  }
+
+  const issues = report.issues.map((issue, index) => ({ ...issue, key: String(index) }));
+  const groups = SEVERITIES.map((severity) => ({
+    severity,
+    issues: issues.filter((issue) => issue.severity === severity),
+  })).filter((group) => group.issues.length > 0);
+  const shownGroup = groups.find(({ severity }) => severity === chosenSeverity) ?? groups[0];
+
+  return (
+    <QueryList
+      query={{ ...query, data: shownGroup?.issues }}
+      getKey={(issue) => issue.key}
+      renderItem={(issue, position) => (
+        <CardRow {...position}>
+          <IssueRow issue={issue} />
+        </CardRow>
+      )}
+      header={
+        <>
+          <ImportSummary report={report} />
+          <ChipRow>
+            {groups.map((group) => (
+              <Chip
+                key={group.severity}
+                label={`${t(`editorDirectory.imports.filters.${group.severity}`)} · ${group.issues.length}`}
+                isSelected={group === shownGroup}
+                onPress={() => setChosenSeverity(group.severity)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+    />
+  );
+}
+
+function IssueRow({ issue: { rowNumber, severity, message } }: { issue: ImportIssue }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row accessible gap={spacing.md} style={styles.issue}>
+      <Icon
+        name={severity === 'error' ? 'close-circle-outline' : 'warning-outline'}
+        color={severity}
+      />
+      <View style={styles.texts}>
+        <Text weight="semibold" tabular>
+          {t('editorDirectory.imports.row', { number: rowNumber })}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  issue: { alignItems: 'flex-start', paddingHorizontal: 14, paddingVertical: spacing.md },
+  texts: { flex: 1, gap: 2 },
+});

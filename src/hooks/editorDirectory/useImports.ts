@@ -1,0 +1,66 @@
+import { useEffect, useState } from 'react';
+
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
+import type { QueryOptions } from '../useOfflineCopy';
+
+import {
+  api,
+  type ListOrganizationImportsResponse,
+  type OrganizationImportDetail,
+  type OrganizationImportSummary,
+} from '@/services/generated';
+import { useAppDispatch } from '@/store/hooks';
+
+const POLLING_INTERVAL_MS = 1500;
+
+export type ImportStage = 'checking' | 'checked' | 'importing' | 'imported' | 'failed';
+
+export function isImportActive({ status }: OrganizationImportSummary): boolean {
+  return status === 'pending' || status === 'running';
+}
+
+export function getImportStage({ status, dryRun }: OrganizationImportSummary): ImportStage {
+  if (status === 'failed') return 'failed';
+  if (status === 'finished') return dryRun ? 'checked' : 'imported';
+  return dryRun ? 'checking' : 'importing';
+}
+
+function createOptions(isPolling: boolean): QueryOptions {
+  const pollingInterval = isPolling ? POLLING_INTERVAL_MS : 0;
+  return { persist: false, refetchOnMountOrArgChange: true, pollingInterval };
+}
+
+/** The worker changes the directory after the request that queued the import has returned. */
+function useRefetchAfterPolling(isPolling: boolean): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    if (!isPolling) return undefined;
+    return () => {
+      dispatch(
+        api.util.invalidateTags(['organizations', 'categories', 'tags', 'officeRates', 'summary']),
+      );
+    };
+  }, [dispatch, isPolling]);
+}
+
+/** The latest imports, polled while one of them is queued or running. */
+export function useImportHistory(): QueryState<ListOrganizationImportsResponse> {
+  const [isPolling, setIsPolling] = useState(false);
+  const endpoint = api.endpoints.listOrganizationImports;
+  const query = useCachedQuery(endpoint, {}, createOptions(isPolling));
+  const isActive = query.data?.items.some(isImportActive) ?? false;
+  if (isActive !== isPolling) setIsPolling(isActive);
+  useRefetchAfterPolling(isPolling);
+  return query;
+}
+
+/** One import with its report, polled until it ends. */
+export function useImportReport(id: string): QueryState<OrganizationImportDetail> {
+  const [isPolling, setIsPolling] = useState(false);
+  const endpoint = api.endpoints.getOrganizationImport;
+  const query = useCachedQuery(endpoint, { id }, createOptions(isPolling));
+  const isActive = query.data !== undefined && isImportActive(query.data);
+  if (isActive !== isPolling) setIsPolling(isActive);
+  useRefetchAfterPolling(isPolling);
+  return query;
+}
