@@ -10,12 +10,12 @@ import { useWeekdayName } from '@/hooks/editorDirectory/useWeekdayName';
 import {
   type DayInterval,
   DEFAULT_RANGE,
-  getDayMode,
   getDayRanges,
   replaceDays,
   type TimeRange,
   WEEK_DAYS,
 } from '@/utils/hoursEntry';
+import { formatDayHours } from '@/utils/weeklyHours';
 
 interface Props {
   /** An empty list means that the hours are unknown. */
@@ -28,15 +28,6 @@ export function HoursEditor({ value, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
   const getWeekdayName = useWeekdayName();
   const [selection, setSelection] = useState<{ days: number[]; ranges: TimeRange[] }>();
-
-  function describeDay(day: number): string {
-    const ranges = getDayRanges(value, day);
-    return {
-      closed: t('editorDirectory.hours.modes.closed'),
-      allDay: t('editorDirectory.hours.allDay'),
-      intervals: ranges.map(({ open, close }) => `${open}–${close}`).join('\n'),
-    }[getDayMode(ranges)];
-  }
 
   return (
     <Field label={t('editorDirectory.hours.title')} error={error}>
@@ -55,7 +46,7 @@ export function HoursEditor({ value, onChange, error }: Props): ReactNode {
             <MenuRow
               key={day}
               label={getWeekdayName(day, 'dddd')}
-              value={describeDay(day)}
+              value={formatDayHours(value, day, t).replaceAll(', ', '\n')}
               onPress={() => setSelection({ days: [day], ranges: getDayRanges(value, day) })}
             />
           ))}

@@ -13,7 +13,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { isImportActive } from '@/hooks/editorDirectory/useImports';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import type { ImportIssue, OrganizationImportDetail, Severity } from '@/services/generated';
 import { radii, spacing } from '@/theme';
@@ -30,7 +29,7 @@ export function ImportReport({
   const [chosenSeverity, setChosenSeverity] = useState<Severity>();
   const report = query.data;
 
-  if (!report?.issues.length || isImportActive(report)) {
+  if (report?.status !== 'finished') {
     return (
       <ScrollPage onRefresh={query.refresh}>
         <QueryView query={query} skeleton={<SkeletonBlock height={200} radius={radii.card} />}>
@@ -49,7 +48,13 @@ export function ImportReport({
 
   return (
     <QueryList
-      query={{ ...query, data: shownGroup?.issues }}
+      query={{ ...query, data: shownGroup?.issues ?? [] }}
+      empty={{
+        icon: 'checkmark-done-outline',
+        title: t('editorDirectory.imports.noIssues.title'),
+        text: t('editorDirectory.imports.noIssues.text'),
+        actions: [],
+      }}
       getKey={(issue) => issue.key}
       renderItem={(issue, position) => (
         <CardRow {...position}>
