@@ -60,7 +60,10 @@ export function createFieldErrorHandler<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
 ): (error: ApiError) => boolean {
   return ({ fields = {} }) => {
-    const formErrors = Object.entries(fields).filter(([name]) => name in form.getValues());
+    // An error in a list's item is named by its path, such as `phones.0`.
+    const formErrors = Object.entries(fields).filter(
+      ([path]) => path.replace(/\..*/, '') in form.getValues(),
+    );
     formErrors.forEach(([name, message], index) =>
       form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
     );

@@ -8,6 +8,7 @@ import { draftsSlice } from './drafts';
 import { offlineCacheSlice } from './offlineCache';
 import { persistOfflineCache, persistSlice } from './persistence';
 import { preferencesSlice } from './preferences';
+import { rateDraftsSlice } from './rateDrafts';
 import { rateSelectionSlice } from './rateSelection';
 import { reviewDraftsSlice } from './reviewDrafts';
 import { revocationQueueSlice } from './revocationQueue';
@@ -35,6 +36,7 @@ function createStore(environment: StoreEnvironment) {
       drafts: persistSlice(draftsSlice, storage),
       offlineCache: persistOfflineCache(offlineCacheSlice, storage),
       preferences: persistSlice(preferencesSlice, storage),
+      rateDrafts: persistSlice(rateDraftsSlice, storage),
       rateSelection: persistSlice(rateSelectionSlice, storage),
       reviewDrafts: persistSlice(reviewDraftsSlice, storage, { throttle: 250 }),
       revocationQueue: persistSlice(revocationQueueSlice, secureStorage),
