@@ -1,8 +1,8 @@
+import { SPREADSHEET_MIME_TYPES } from '@/device/documents';
+
 import type { FakeDevice } from '../../device';
 
 import { chooseFile } from './fileInput';
-
-import { SPREADSHEET_MIME_TYPES } from '@/device/documents';
 
 /** Picks with the browser's file chooser, and downloads a file in place of the share sheet. */
 export function connectBrowserDocuments({ documents }: FakeDevice): void {

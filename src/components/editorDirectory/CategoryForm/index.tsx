@@ -42,7 +42,11 @@ export function CategoryForm({ category }: { category?: EditorCategory }): React
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('nameKk')}
       />
-      <FormTextField control={control} name="nameKk" label={t('editorDirectory.categories.nameKk')} />
+      <FormTextField
+        control={control}
+        name="nameKk"
+        label={t('editorDirectory.categories.nameKk')}
+      />
       <ParentCategoryField control={control} categoryId={category?.id} />
       <CategoryIconField control={control} />
     </EditorFormPage>

@@ -3,8 +3,8 @@ import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CATEGORY_STYLES } from '@/components/organizations/categoryStyles';
 import { CategoryTile } from '@/components/organizations/CategoryTile';
+import { CATEGORY_STYLES } from '@/components/organizations/categoryStyles';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';

@@ -52,7 +52,10 @@ export function DayHoursSheet({ initialDays, initialRanges, onApply, onClose }: 
   return (
     <Sheet isOpen title={t('editorDirectory.hours.title')} onClose={onClose}>
       <SegmentedControl
-        options={MODES.map((value) => ({ value, label: t(`editorDirectory.hours.modes.${value}`) }))}
+        options={MODES.map((value) => ({
+          value,
+          label: t(`editorDirectory.hours.modes.${value}`),
+        }))}
         value={mode}
         onChange={setMode}
       />

@@ -41,7 +41,9 @@ export function ImportSummary({ report }: { report: OrganizationImportDetail }):
         <ImportHeading summary={report} />
         {isActive ? (
           <ImportProgress
-            label={report.status === 'pending' ? t('editorDirectory.imports.queued') : progressLabel}
+            label={
+              report.status === 'pending' ? t('editorDirectory.imports.queued') : progressLabel
+            }
             fraction={processedRowCount / Math.max(totalRowCount, 1)}
           />
         ) : (

@@ -23,7 +23,13 @@ interface Props {
   onChange: (position: Coordinates) => void;
 }
 
-export function PositionField({ value, address, isStreetLevel, error, onChange }: Props): ReactNode {
+export function PositionField({
+  value,
+  address,
+  isStreetLevel,
+  error,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { bounds } = useAppSelector(selectCity);
   const [isPicking, setIsPicking] = useState(false);

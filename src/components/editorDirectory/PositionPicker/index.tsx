@@ -68,7 +68,12 @@ export function PositionPicker({ initialPosition, title, onConfirm, onClose }: P
           )}
         </MapView>
         <View style={[styles.close, { top: insets.top + spacing.sm }]}>
-          <IconButton icon="close" variant="floating" label={t('common.cancel')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            variant="floating"
+            label={t('common.cancel')}
+            onPress={onClose}
+          />
         </View>
         <View style={styles.locate}>
           <LocateButton onLocate={(region) => camera.current?.moveTo(region)} />

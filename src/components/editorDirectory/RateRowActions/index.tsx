@@ -47,9 +47,7 @@ export function RateRowActions({ rate, state, onRemove }: Props): ReactNode {
     );
   }
 
-  const revertLabel = hasRate
-    ? t('editorDirectory.rates.revert', storedTexts)
-    : t('common.clear');
+  const revertLabel = hasRate ? t('editorDirectory.rates.revert', storedTexts) : t('common.clear');
   const label = isEdited ? revertLabel : t('editorDirectory.rates.unchanged');
   const checkIcon = state === 'unchanged' ? 'checkmark-circle' : 'ellipse-outline';
   return (

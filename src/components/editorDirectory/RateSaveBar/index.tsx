@@ -91,7 +91,9 @@ function OutdatedDrafts({ rates }: { rates: PendingRate[] }): ReactNode {
         <Button
           label={t('editorDirectory.rates.outdated.keep')}
           variant="secondary"
-          onPress={() => rates.forEach(({ rate, draft }) => dispatch(rateDraftWritten(rate, draft)))}
+          onPress={() =>
+            rates.forEach(({ rate, draft }) => dispatch(rateDraftWritten(rate, draft)))
+          }
           style={styles.button}
         />
         <Button

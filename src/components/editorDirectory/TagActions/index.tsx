@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { SheetRow } from '../SheetRow';
 import { TagLabelSheet } from '../TagLabelSheet';
@@ -10,7 +11,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWrite } from '@/hooks/useWrite';
 import { type EditorTag, useDeleteTagMutation } from '@/services/generated';
-import { View } from 'react-native';
 
 interface Props {
   tag: EditorTag;

@@ -58,7 +58,11 @@ export function TagMergeSheet({ tag, onClose }: Props): ReactNode {
     );
   }
   return (
-    <Sheet isOpen title={t('editorDirectory.tags.mergeTitle', { label: tag.label })} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={t('editorDirectory.tags.mergeTitle', { label: tag.label })}
+      onClose={onClose}
+    >
       <SearchField
         placeholder={t('editorDirectory.tags.mergeSearch')}
         value={searchText}

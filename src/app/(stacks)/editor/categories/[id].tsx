@@ -14,7 +14,9 @@ export default function EditCategoryScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: t('editorDirectory.categories.edit') }} />
-      <RecordLoader query={query}>{(category) => <CategoryForm category={category} />}</RecordLoader>
+      <RecordLoader query={query}>
+        {(category) => <CategoryForm category={category} />}
+      </RecordLoader>
     </>
   );
 }

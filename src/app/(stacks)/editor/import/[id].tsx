@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ImportReport } from '@/components/editorDirectory/ImportReport';
 import { PinnedFooter } from '@/components/layout/FormPage';
 import { Button } from '@/components/ui/Button';
-import { getImportStage, isImportActive, useImportReport } from '@/hooks/editorDirectory/useImports';
+import {
+  getImportStage,
+  isImportActive,
+  useImportReport,
+} from '@/hooks/editorDirectory/useImports';
 import { useWrite } from '@/hooks/useWrite';
 import {
   type OrganizationImportDetail,

@@ -14,7 +14,9 @@ export default function EditOrganizationScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ title: t('editorDirectory.organizations.edit') }} />
-      <RecordLoader query={query}>{(organization) => <OrganizationForm organization={organization} />}</RecordLoader>
+      <RecordLoader query={query}>
+        {(organization) => <OrganizationForm organization={organization} />}
+      </RecordLoader>
     </>
   );
 }
