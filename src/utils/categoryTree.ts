@@ -1,7 +1,6 @@
-import { getCategoryName } from './categoryName';
 import { containsWords } from './textFilter';
 
-import type { Language } from '@/locales';
+import { getLocalName, type Language } from '@/locales';
 
 interface Category {
   id: string;
@@ -22,7 +21,7 @@ export function flattenCategoryTree<Item extends Category>(
 ): TreeNode<Item>[] {
   const collator = new Intl.Collator(language);
   const sortedCategories = [...categories].sort((first, second) =>
-    collator.compare(getCategoryName(first, language), getCategoryName(second, language)),
+    collator.compare(getLocalName(first, language), getLocalName(second, language)),
   );
   const childrenByParentId = new Map<string | null, Item[]>();
   for (const category of sortedCategories) {

@@ -8,6 +8,8 @@ export interface DayInterval extends TimeRange {
   day: number;
 }
 
+export type ParsedTimeRange = TimeRange | 'invalid' | 'empty';
+
 export type DayMode = 'intervals' | 'allDay' | 'closed';
 
 export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6];
@@ -23,7 +25,7 @@ export function parseTimeInput(text: string): string | null {
   return time <= '24:00' ? time : null;
 }
 
-export function parseTimeRange(texts: TimeRange): TimeRange | 'invalid' | 'empty' {
+export function parseTimeRange(texts: TimeRange): ParsedTimeRange {
   const open = parseTimeInput(texts.open);
   const close = parseTimeInput(texts.close);
   if (open === null || close === null || open === '24:00') return 'invalid';

@@ -12,6 +12,7 @@ import {
   useUpdateOrganizationMutation,
 } from '@/services/generated';
 import { getDraftKey } from '@/store/drafts';
+import { formatPhone } from '@/utils/contacts';
 import type { Coordinates } from '@/utils/region';
 import { createOptionalText, createRequiredText } from '@/utils/validation';
 
@@ -67,7 +68,7 @@ function convertToValues(organization: EditorOrganization): OrganizationValues {
     position: { lat, lng },
     categoryIds,
     tags,
-    phones,
+    phones: phones.map(formatPhone),
     website: organization.website ?? '',
     hours,
     isExchangeOffice: organization.isExchangeOffice,

@@ -14,7 +14,7 @@ import {
   type OrganizationValues,
 } from '@/hooks/editorDirectory/useOrganizationForm';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCategoryName } from '@/utils/categoryName';
+import { getLocalName } from '@/locales';
 
 export function CategoriesField({ control }: { control: Control<OrganizationValues> }): ReactNode {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function CategoriesField({ control }: { control: Control<OrganizationValu
 
   function getName(categoryId: string): string {
     const node = nodes?.find(({ id }) => id === categoryId);
-    if (node) return getCategoryName(node, language);
+    if (node) return getLocalName(node, language);
     return t(`editorDirectory.categories.${nodes ? 'deleted' : 'edit'}`);
   }
 

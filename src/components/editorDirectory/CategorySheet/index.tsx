@@ -12,7 +12,7 @@ import { SkeletonLines } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { type CategoryNode, useCategoryTree } from '@/hooks/editorDirectory/useCategoryTree';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCategoryName } from '@/utils/categoryName';
+import { getLocalName } from '@/locales';
 import { isInSubtree, matchesCategory } from '@/utils/categoryTree';
 
 /** A sheet is not virtualized, and an import may create hundreds of categories. */
@@ -42,7 +42,7 @@ export function CategorySheet({
   const [searchText, setSearchText] = useState('');
 
   function describeAncestors({ ancestors }: CategoryNode): string {
-    return ancestors.map((ancestor) => getCategoryName(ancestor, language)).join(' › ');
+    return ancestors.map((ancestor) => getLocalName(ancestor, language)).join(' › ');
   }
 
   function renderTree(nodes: CategoryNode[]): ReactNode {
@@ -58,7 +58,7 @@ export function CategorySheet({
             role="radio"
             isChecked={selectedIds.includes(node.id)}
             leading={<CategoryNodeTile node={node} />}
-            label={getCategoryName(node, language)}
+            label={getLocalName(node, language)}
             description={searchText && describeAncestors(node)}
             onPress={() => {
               onClose();

@@ -13,6 +13,7 @@ import {
   DEFAULT_RANGE,
   getDayMode,
   insertBreak,
+  type ParsedTimeRange,
   parseTimeRange,
   type TimeRange,
 } from '@/utils/hoursEntry';
@@ -36,7 +37,7 @@ export function DayHoursSheet({ initialDays, initialRanges, onApply, onClose }: 
   const [showsErrors, setShowsErrors] = useState(false);
 
   function applyHours(): void {
-    const parsedRanges = {
+    const parsedRanges: ParsedTimeRange[] = {
       intervals: ranges.map(parseTimeRange),
       allDay: [ALL_DAY_RANGE],
       closed: [],

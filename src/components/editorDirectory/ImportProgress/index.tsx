@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { useStyles } from '@/hooks/useTheme';
-import { radii, spacing, type Theme } from '@/theme';
+import { spacing } from '@/theme';
 
 interface Props {
   label: string;
@@ -12,32 +12,14 @@ interface Props {
 }
 
 export function ImportProgress({ label, fraction }: Props): ReactNode {
-  const styles = useStyles(createStyles);
-  const percent = Math.round(fraction * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.progress}
-    >
+    <View style={styles.progress}>
       <Text weight="semibold" tabular>
         {label}
       </Text>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar label={label} progress={fraction} />
     </View>
   );
 }
 
-function createStyles({ colors }: Theme) {
-  return StyleSheet.create({
-    progress: { gap: spacing.sm },
-    track: { borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
-    fill: { height: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.primary },
-  });
-}
+const styles = StyleSheet.create({ progress: { gap: spacing.sm } });

@@ -11,7 +11,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import type { CategoryValues } from '@/hooks/editorDirectory/useCategoryForm';
 import { useCategoryTree } from '@/hooks/editorDirectory/useCategoryTree';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCategoryName } from '@/utils/categoryName';
+import { getLocalName } from '@/locales';
 
 interface Props {
   control: Control<CategoryValues>;
@@ -32,7 +32,7 @@ export function ParentCategoryField({ control, categoryId }: Props): ReactNode {
     <Field label={label} error={fieldState.error?.message}>
       <SelectBox
         label={label}
-        text={field.value === null ? noParentLabel : parent && getCategoryName(parent, language)}
+        text={field.value === null ? noParentLabel : parent && getLocalName(parent, language)}
         placeholder={t('editor.form.choose')}
         isInvalid={fieldState.invalid}
         onPress={() => setIsOpen(true)}

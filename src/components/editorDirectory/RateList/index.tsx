@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -33,14 +33,14 @@ export function RateList({
 }: Props): ReactNode {
   const list = useRef<FlatList<EditorOfficeRate>>(null);
   const refreshControl = useRefreshControl(onRefresh);
+  const reachedTarget = useRef(scrollTarget);
 
-  const scrollToRate = useEffectEvent((key: string) => {
-    const index = rates.findIndex((rate) => getRateKey(rate) === key);
-    if (index >= 0) list.current?.scrollToIndex({ index });
-  });
   useEffect(() => {
-    if (scrollTarget) scrollToRate(scrollTarget.key);
-  }, [scrollTarget]);
+    if (scrollTarget === reachedTarget.current) return;
+    reachedTarget.current = scrollTarget;
+    const index = rates.findIndex((rate) => getRateKey(rate) === scrollTarget?.key);
+    if (index >= 0) list.current?.scrollToIndex({ index });
+  }, [rates, scrollTarget]);
 
   return (
     <FlatList

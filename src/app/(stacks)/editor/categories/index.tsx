@@ -11,16 +11,15 @@ import { Text } from '@/components/ui/Text';
 import { useListFilters } from '@/hooks/editor/useListFilters';
 import { type CategoryNode, useCategoryTree } from '@/hooks/editorDirectory/useCategoryTree';
 import { useLanguage } from '@/hooks/useLanguage';
-import { getCategoryName } from '@/utils/categoryName';
+import { getLocalName } from '@/locales';
 import { matchesCategory } from '@/utils/categoryTree';
 
 export default function CategoriesScreen(): ReactNode {
   const { t } = useTranslation();
-  const filters = useListFilters<'all' | 'untranslated'>('all');
+  const filters = useListFilters(false);
   const query = useCategoryTree();
   const nodes = query.data?.filter(
-    (node) =>
-      (filters.status === 'all' || node.needsTranslation) && matchesCategory(node, filters.q),
+    (node) => (!filters.status || node.needsTranslation) && matchesCategory(node, filters.q),
   );
 
   return (
@@ -31,8 +30,8 @@ export default function CategoriesScreen(): ReactNode {
         filters={filters}
         searchPlaceholder={t('editorDirectory.categories.search')}
         statusOptions={[
-          { value: 'all', label: t('common.all') },
-          { value: 'untranslated', label: t('editorDirectory.categories.needsTranslation') },
+          { value: false, label: t('common.all') },
+          { value: true, label: t('editorDirectory.categories.needsTranslation') },
         ]}
         renderRow={(node) => <CategoryRow node={node} />}
         empty={{
@@ -53,13 +52,13 @@ function CategoryRow({ node }: { node: CategoryNode }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const countText = t('editorDirectory.organizationCount', { count: node.organizationCount });
-  const translatedName = getCategoryName(node, language === 'ru' ? 'kk' : 'ru');
+  const translatedName = getLocalName(node, language === 'ru' ? 'kk' : 'ru');
   return (
     <RecordRow
       leading={<CategoryNodeTile node={node} />}
       onPress={() => router.push(`/editor/categories/${node.id}`)}
     >
-      <Text weight={node.parentId ? 'regular' : 'semibold'}>{getCategoryName(node, language)}</Text>
+      <Text weight={node.parentId ? 'regular' : 'semibold'}>{getLocalName(node, language)}</Text>
       <Row wrap>
         {node.needsTranslation && (
           <Badge tone="warning" label={t('editorDirectory.categories.needsTranslation')} />

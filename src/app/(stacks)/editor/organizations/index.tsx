@@ -9,16 +9,16 @@ import { Text } from '@/components/ui/Text';
 import { EDITOR_LIST_OPTIONS, useListFilters } from '@/hooks/editor/useListFilters';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { getLocalName } from '@/locales';
 import { editorDirectoryApi } from '@/services/editorDirectory';
 import type { EditorOrganizationSummary } from '@/services/generated';
-import { getCategoryName } from '@/utils/categoryName';
 
 export default function OrganizationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const filters = useListFilters<'active' | 'archived'>('active');
+  const filters = useListFilters(false);
   const query = usePagedQuery(
     editorDirectoryApi.endpoints.listEditorOrganizationPages,
-    { q: filters.q, isArchived: filters.status === 'archived' },
+    { q: filters.q, isArchived: filters.status },
     EDITOR_LIST_OPTIONS,
   );
 
@@ -30,8 +30,8 @@ export default function OrganizationsScreen(): ReactNode {
         filters={filters}
         searchPlaceholder={t('editorDirectory.organizations.search')}
         statusOptions={[
-          { value: 'active', label: t('editorDirectory.organizations.active') },
-          { value: 'archived', label: t('editorDirectory.organizations.archived') },
+          { value: false, label: t('editorDirectory.organizations.active') },
+          { value: true, label: t('editorDirectory.organizations.archived') },
         ]}
         renderRow={(organization) => <OrganizationRow organization={organization} />}
         empty={{
@@ -66,7 +66,7 @@ function OrganizationRow({ organization }: { organization: EditorOrganizationSum
         {name}
       </Text>
       <Text variant="caption" color="textSecondary" numberOfLines={2}>
-        {category ? `${getCategoryName(category, language)} · ${address}` : address}
+        {category ? `${getLocalName(category, language)} · ${address}` : address}
       </Text>
     </RecordRow>
   );
