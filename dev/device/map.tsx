@@ -1,12 +1,4 @@
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
 import { MapGrid, UserDot } from './mapGrid';
@@ -105,15 +97,18 @@ export function createFakeMap(): FakeMap {
         setRegion({ ...region, lngDelta: Math.min(region.lngDelta * 1.003 ** deltaY, 5) }),
     };
 
-    const reportRegion = useEffectEvent(() => {
-      const visibleRegion = { ...region, latDelta: projection.latPerPoint * size.height };
-      exposeControls({ region: visibleRegion });
-      props.onRegionChange?.(visibleRegion);
+    const latestProps = useRef(props);
+    useEffect(() => {
+      latestProps.current = props;
     });
-    useEffect(() => reportRegion(), [region, size]);
+    const latDelta = projection.latPerPoint * size.height;
+    useEffect(() => {
+      exposeControls({ region: { ...region, latDelta } });
+      latestProps.current.onRegionChange?.({ ...region, latDelta });
+    }, [region, latDelta]);
     useEffect(() => {
       if (isInteractive) exposeControls({ moveTo: setRegion, pressAt: props.onPress });
-    });
+    }, [isInteractive, props.onPress]);
     useImperativeHandle(ref, () => ({ moveTo: setRegion }));
 
     return (

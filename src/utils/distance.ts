@@ -10,6 +10,14 @@ export function measureDistance(from: Coordinates, to: Coordinates): number {
   return getDistance({ lat: from.lat, lng: from.lng }, { lat: to.lat, lng: to.lng });
 }
 
+export function findNearest<Place extends Coordinates>(
+  from: Coordinates,
+  places: Place[],
+): Place | undefined {
+  const distances = places.map((place) => measureDistance(from, place));
+  return places[distances.indexOf(Math.min(...distances))];
+}
+
 /** "650 м", "1,2 км" or "15 км". The units are the same in Russian and Kazakh. */
 export function formatDistance(meters: number): string {
   const roundedMeters = Math.max(Math.round(meters / STEP_METERS), 1) * STEP_METERS;

@@ -133,7 +133,7 @@ export function ClusteredMap<Item extends MapItem>({
         </View>
         {onShowList && <MapToggle target="list" onPress={onShowList} />}
       </View>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={styles.footer}>{footer}</View>
       <OptionSheet
         title={t('map.sameAddress')}
         isOpen={overlappingItems.length > 0}

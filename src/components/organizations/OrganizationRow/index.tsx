@@ -14,15 +14,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useDistanceText } from '@/hooks/useUserPosition';
 import { getLocalName } from '@/locales';
-import type { OrganizationSummary } from '@/services/generated';
+import type { OrganizationSummary, Pin } from '@/services/generated';
 import { spacing } from '@/theme';
 
 interface Props {
-  organization: OrganizationSummary;
+  /** A pin is enough for the name, the distance and the open status. */
+  organization: Pin & Partial<OrganizationSummary>;
   /** Called before the organization's page opens. */
   onOpen?: () => void;
   /** Adds a route button. */
-  onRoute?: (organization: OrganizationSummary) => void;
+  onRoute?: (organization: Pin) => void;
   /** A control at the end of the row. */
   accessory?: ReactNode;
 }
@@ -37,7 +38,7 @@ export const OrganizationRow = memo(function OrganizationRow({
   const { t } = useTranslation();
   const language = useLanguage();
   const distanceText = useDistanceText(organization);
-  const { id, name, category, address } = organization;
+  const { id, name, category, address, ratingAverage = null, ratingCount } = organization;
   const details = [category && getLocalName(category, language), address].filter(Boolean);
   const hasControls = Boolean(onRoute ?? accessory);
   const distance = distanceText && (
@@ -67,7 +68,9 @@ export const OrganizationRow = memo(function OrganizationRow({
             {details.join(' · ')}
           </Text>
           <Row wrap style={styles.statusRow}>
-            <RatingText average={organization.ratingAverage} count={organization.ratingCount} />
+            {ratingCount !== undefined && (
+              <RatingText average={ratingAverage} count={ratingCount} />
+            )}
             {organization.isArchived ? (
               <Text variant="caption" color="error">
                 {t('directory.status.archived')}

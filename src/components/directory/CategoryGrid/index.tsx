@@ -1,0 +1,95 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { pickFeaturedCategories } from './pickFeaturedCategories';
+
+import { CategoryTile } from '@/components/organizations/CategoryTile';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useLanguage } from '@/hooks/useLanguage';
+import { getLocalName } from '@/locales';
+import type { CategoryItem } from '@/services/generated';
+import { radii, spacing } from '@/theme';
+
+const ROW_COUNT = 2;
+/** Below this width a quarter of the card is too narrow for a word such as "Дәріханалар". */
+const FOUR_COLUMN_MIN_WIDTH = 360;
+
+function useColumnCount(): number {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 3 : 4;
+}
+
+interface Props {
+  categories: CategoryItem[];
+  onSelect: (categoryId: string) => void;
+  onShowAll: () => void;
+}
+
+export function CategoryGrid({ categories, onSelect, onShowAll }: Props): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const featured = pickFeaturedCategories(categories, useColumnCount() * ROW_COUNT - 1);
+  if (featured.length === 0) return null;
+
+  return (
+    <Card style={styles.grid}>
+      {featured.map((category) => (
+        <GridCell
+          key={category.id}
+          label={getLocalName(category, language)}
+          onPress={() => onSelect(category.id)}
+        >
+          <CategoryTile icon={category.icon} />
+        </GridCell>
+      ))}
+      <GridCell label={t('common.all')} onPress={onShowAll}>
+        <IconTile icon="grid" hue="slate" />
+      </GridCell>
+    </Card>
+  );
+}
+
+function GridCell({
+  label,
+  onPress,
+  children,
+}: PropsWithChildren<{ label: string; onPress: () => void }>): ReactNode {
+  const columnCount = useColumnCount();
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+    >
+      {children}
+      <Text variant="badge" align="center" numberOfLines={2}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CategoryGridSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock height={180} radius={radii.card} />
+      <SkeletonBlock width="45%" height={24} />
+      <SkeletonRows count={4} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  cell: { alignItems: 'center', gap: 6, paddingVertical: spacing.sm },
+});

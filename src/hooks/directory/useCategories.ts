@@ -1,0 +1,9 @@
+import { useCachedQuery } from '../useCachedQuery';
+import type { ListState } from '../usePagedQuery';
+
+import { api, type CategoryItem } from '@/services/generated';
+
+export function useCategories(): ListState<CategoryItem> {
+  const query = useCachedQuery(api.endpoints.listCategories, undefined);
+  return { ...query, data: query.data?.items };
+}

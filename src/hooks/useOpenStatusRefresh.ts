@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { api, type OpenStatus } from '@/services/generated';
+import { useAppDispatch } from '@/store/hooks';
+
+/** Allows for a phone whose clock runs slightly ahead of the server's. */
+const CLOCK_MARGIN_MS = 2000;
+
+/** Refetches organizations when the first of `items` opens or closes. */
+export function useOpenStatusRefresh(items: { openStatus: OpenStatus }[] | undefined): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    const now = Date.now();
+    const delays = (items ?? [])
+      .flatMap(({ openStatus: { changesAt } }) => (changesAt ? Date.parse(changesAt) - now : []))
+      .filter((delay) => delay > 0);
+    if (delays.length === 0) return;
+    const timer = setTimeout(
+      () => dispatch(api.util.invalidateTags(['organizations'])),
+      Math.min(...delays) + CLOCK_MARGIN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, items]);
+}
