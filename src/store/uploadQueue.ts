@@ -1,13 +1,13 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { networkChanged } from './connectivity';
-import { accountChanged, selectUser } from './session';
+import { networkChanged, selectIsOnline } from './connectivity';
+import { selectIsSignedIn, selectUser } from './session';
 
 import type { ApiError } from '@/api';
 import type { MediaType } from '@/services/generated';
 
 /** Bounds the retries of an upload that always breaks while the API answers other requests. */
-export const MAX_AUTOMATIC_ATTEMPTS = 3;
+const MAX_AUTOMATIC_ATTEMPTS = 3;
 
 /** The stored format. Later releases must keep reading it. */
 export interface QueuedUpload {
@@ -24,7 +24,7 @@ export interface QueuedUpload {
   rejection: ApiError | null;
 }
 
-export interface UploadFailure {
+interface UploadFailure {
   error: ApiError;
   attemptCount: number;
 }
@@ -38,6 +38,16 @@ interface UploadQueueState {
 
 const initialState: UploadQueueState = { items: [], active: null, failures: {} };
 
+export function isQueuedUpload(item: QueuedUpload | { id: string }): item is QueuedUpload {
+  return 'fileName' in item;
+}
+
+/** A broken connection is retried automatically; an error response waits for the user. */
+export function needsManualRetry({ error, attemptCount }: UploadFailure): boolean {
+  const isConnectionError = error.status === 'network' || error.status === 'timeout';
+  return !isConnectionError || attemptCount >= MAX_AUTOMATIC_ATTEMPTS;
+}
+
 export const uploadQueueSlice = createSlice({
   name: 'uploadQueue',
   initialState,
@@ -50,6 +60,9 @@ export const uploadQueueSlice = createSlice({
     },
     uploadProgressed(state, action: PayloadAction<{ id: string; progress: number }>) {
       if (state.active?.id === action.payload.id) state.active = action.payload;
+    },
+    uploadStopped(state) {
+      state.active = null;
     },
     uploadFailed(state, action: PayloadAction<{ id: string; error: ApiError }>) {
       const { id, error } = action.payload;
@@ -71,23 +84,32 @@ export const uploadQueueSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(accountChanged, () => initialState)
-      .addCase(networkChanged, (state) => {
-        state.failures = {};
-      }),
+    builder.addCase(networkChanged, (state) => {
+      // The runner restarts an upload whose attempt count changes.
+      for (const id of Object.keys(state.failures)) {
+        if (id !== state.active?.id) delete state.failures[id];
+      }
+    }),
+  selectors: {
+    selectUploadProgress: ({ active }, id: string) =>
+      active?.id === id ? active.progress : undefined,
+    selectUploadFailure: (state, id: string): UploadFailure | undefined => state.failures[id],
+  },
 });
 
 export const {
   uploadQueued,
   uploadStarted,
   uploadProgressed,
+  uploadStopped,
   uploadFailed,
   uploadRetried,
   uploadRemoved,
 } = uploadQueueSlice.actions;
+export const { selectUploadProgress, selectUploadFailure } = uploadQueueSlice.selectors;
 
-type State = { uploadQueue: UploadQueueState } & Parameters<typeof selectUser>[0];
+type State = { uploadQueue: UploadQueueState } & Parameters<typeof selectUser>[0] &
+  Parameters<typeof selectIsOnline>[0];
 
 /** The current account's uploads, oldest first. */
 export const selectQueuedUploads = createSelector(
@@ -97,4 +119,17 @@ export const selectQueuedUploads = createSelector(
 
 export function selectQueuedUploadCount(state: State): number {
   return selectQueuedUploads(state).length;
+}
+
+/** The upload that is being sent, or else the oldest one that can be sent now. */
+export function selectNextUpload(state: State): QueuedUpload | undefined {
+  if (!selectIsSignedIn(state)) return undefined;
+  const { active, failures } = state.uploadQueue;
+  const uploads = selectQueuedUploads(state);
+  if (active) return uploads.find(({ id }) => id === active.id);
+  if (!selectIsOnline(state)) return undefined;
+  return uploads.find(({ id, rejection }) => {
+    const failure = failures[id];
+    return !rejection && !(failure && needsManualRetry(failure));
+  });
 }

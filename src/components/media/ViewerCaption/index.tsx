@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MediaStatusBadge } from '../MediaStatusBadge';
+
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { useCityTime } from '@/hooks/useCityTime';
+import { useStyles } from '@/hooks/useTheme';
+import type { OwnMedia, PublicMedia } from '@/services/generated';
+import { spacing, type Theme } from '@/theme';
+
+export function ViewerCaption({ item }: { item: PublicMedia | OwnMedia }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { formatAge } = useCityTime();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const rejectReason = 'rejectReason' in item && item.rejectReason;
+  return (
+    <View style={[styles.caption, { paddingBottom }]}>
+      <Row wrap>
+        <Text variant="subheading" color="onMedia" style={styles.author}>
+          {item.authorName || t('common.unnamedUser')}
+        </Text>
+        <Text variant="caption" color="onMedia" style={styles.secondary}>
+          {formatAge(item.createdAt)}
+        </Text>
+        {item.status !== 'approved' && <MediaStatusBadge status={item.status} />}
+      </Row>
+      {item.caption ? <Text color="onMedia">{item.caption}</Text> : null}
+      {rejectReason ? (
+        <Text variant="caption" color="onMedia" style={styles.secondary}>
+          {t('media.rejectReason', { reason: rejectReason })}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    caption: {
+      gap: spacing.xs,
+      paddingHorizontal: spacing.gutter,
+      paddingTop: spacing.md,
+      backgroundColor: colors.mediaScrim,
+      pointerEvents: 'none',
+    },
+    author: { flexShrink: 1 },
+    secondary: { opacity: 0.8 },
+  });
+}

@@ -1,0 +1,62 @@
+import type { CityTime } from './cityTime';
+
+const SATURDAY = 6;
+const SUNDAY = 0;
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+interface EventTimes {
+  startsAt: string;
+  effectiveEndsAt: string;
+}
+
+export interface ScheduleEntry<Event> {
+  event: Event;
+  /** The day that lists the event, counted from today. */
+  dayOffset: number;
+  isFirstOfDay: boolean;
+  /** The event began before the day that lists it. */
+  isContinuing: boolean;
+}
+
+export function hasEventEnded(event: EventTimes, now: number): boolean {
+  return Date.parse(event.effectiveEndsAt) <= now;
+}
+
+/** The end is exclusive, so an event that ends at midnight belongs to the day before. */
+export function getLastInstant(event: EventTimes): number {
+  return Date.parse(event.effectiveEndsAt) - 1;
+}
+
+/** False for a concert that only runs past midnight. */
+export function isMultiDayEvent(event: EventTimes): boolean {
+  return Date.parse(event.effectiveEndsAt) - Date.parse(event.startsAt) > DAY_MS;
+}
+
+export function countDaysUntilWeekend({ now, toCityClock }: CityTime): number {
+  const weekday = toCityClock(now).day();
+  return weekday === SUNDAY ? 0 : SATURDAY - weekday;
+}
+
+/**
+ * Groups `events`, ordered by start, into days from `firstDayOffset`. A day lists its own events
+ * before the continuing ones. A cached list may hold events that have ended; they are left out.
+ */
+export function buildSchedule<Event extends EventTimes>(
+  events: Event[],
+  firstDayOffset: number,
+  { now, countDaysFromToday }: CityTime,
+): ScheduleEntry<Event>[] {
+  return events
+    .filter((event) => !hasEventEnded(event, now))
+    .filter((event) => countDaysFromToday(getLastInstant(event)) >= firstDayOffset)
+    .map((event) => {
+      const startOffset = countDaysFromToday(event.startsAt);
+      const dayOffset = Math.max(startOffset, firstDayOffset);
+      return { event, dayOffset, isContinuing: startOffset < dayOffset };
+    })
+    .sort((a, b) => a.dayOffset - b.dayOffset || Number(a.isContinuing) - Number(b.isContinuing))
+    .map((entry, index, entries) => ({
+      ...entry,
+      isFirstOfDay: entry.dayOffset !== entries[index - 1]?.dayOffset,
+    }));
+}
