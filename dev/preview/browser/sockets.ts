@@ -1,3 +1,8 @@
 import type { FakeDevice } from '../../device';
 
-export function connectBrowserSockets(_device: FakeDevice): void {}
+import { sockets } from '@/device/native/sockets';
+
+/** A browser has the same WebSocket API as a phone, so the preview uses the real adapter. */
+export function connectBrowserSockets(device: FakeDevice): void {
+  device.sockets.connect = sockets.connect;
+}

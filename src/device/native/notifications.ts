@@ -1,3 +1,54 @@
+import Constants from 'expo-constants';
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  clearLastNotificationResponse,
+  getExpoPushTokenAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  type NotificationResponse,
+  requestPermissionsAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+
 import type { NotificationsAdapter } from '../notifications';
 
-export const notifications: NotificationsAdapter = {};
+/** The server addresses its pushes to this channel. */
+const ALERT_CHANNEL_ID = 'rate-alerts';
+
+export const notifications: NotificationsAdapter = {
+  async configure(channelName) {
+    setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    if (Platform.OS !== 'android') return;
+    await setNotificationChannelAsync(ALERT_CHANNEL_ID, {
+      name: channelName,
+      importance: AndroidImportance.HIGH,
+    });
+  },
+  getPermission: async () => (await getPermissionsAsync()).status,
+  requestPermission: async () => (await requestPermissionsAsync()).status,
+  async getPushToken() {
+    const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
+    return (await getExpoPushTokenAsync({ projectId })).data;
+  },
+  subscribeToTaps(listener) {
+    function handleResponse(response: NotificationResponse): void {
+      // Otherwise the next subscriber would receive the same response as a launch tap.
+      clearLastNotificationResponse();
+      listener(response.notification.request.content.data);
+    }
+    const launchResponse = getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};

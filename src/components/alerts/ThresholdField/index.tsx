@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { Input } from '@/components/ui/Input';
+import { Row } from '@/components/ui/Row';
+import { useStyles } from '@/hooks/useTheme';
+import { radii, sizes, spacing, type Theme, typography } from '@/theme';
+import { formatThreshold, parseThreshold, stepThreshold, THRESHOLD_PCT } from '@/utils/alerts';
+
+const PRESETS_PCT = [0.5, 1, 2, 5, 10];
+
+interface Props {
+  text: string;
+  onChangeText: (text: string) => void;
+}
+
+export function ThresholdField({ text, onChangeText }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const thresholdPct = parseThreshold(text);
+  const label = t('alerts.threshold.label');
+  const error = t('alerts.threshold.invalid', {
+    min: formatThreshold(THRESHOLD_PCT.min),
+    max: formatThreshold(THRESHOLD_PCT.max),
+  });
+
+  function handleStep(direction: 1 | -1): void {
+    onChangeText(formatThreshold(stepThreshold(thresholdPct ?? THRESHOLD_PCT.initial, direction)));
+  }
+
+  return (
+    <>
+      <Field label={label} error={thresholdPct === null ? error : undefined}>
+        <Row gap={spacing.md}>
+          <IconButton
+            icon="remove"
+            variant="muted"
+            label={t('alerts.threshold.decrease')}
+            disabled={thresholdPct === THRESHOLD_PCT.min}
+            onPress={() => handleStep(-1)}
+          />
+          <Input
+            aria-label={label}
+            value={text}
+            onChangeText={onChangeText}
+            keyboardType="decimal-pad"
+            maxLength={5}
+            selectTextOnFocus
+            style={[styles.input, thresholdPct === null && styles.invalid]}
+          />
+          <IconButton
+            icon="add"
+            variant="muted"
+            label={t('alerts.threshold.increase')}
+            disabled={thresholdPct === THRESHOLD_PCT.max}
+            onPress={() => handleStep(1)}
+          />
+        </Row>
+      </Field>
+      <Row gap={0} wrap style={styles.presets}>
+        {PRESETS_PCT.map((preset) => (
+          <Chip
+            key={preset}
+            label={`${formatThreshold(preset)}%`}
+            isSelected={preset === thresholdPct}
+            onPress={() => onChangeText(formatThreshold(preset))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function createStyles({ colors }: Theme) {
+  return StyleSheet.create({
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.button,
+      paddingVertical: 0,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      borderRadius: radii.field,
+      fontFamily: typography.title.fontFamily,
+      fontSize: typography.title.fontSize,
+      textAlign: 'center',
+    },
+    invalid: { borderColor: colors.error },
+    presets: { justifyContent: 'space-between' },
+  });
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { formatChangePct, getTrend } from '@/utils/money';
+
+const TONES = { up: 'success', down: 'error', flat: 'neutral' } as const;
+
+interface Props {
+  changePct: string | null | undefined;
+  /** The period of the change, such as "за 7 дней". */
+  periodLabel?: string;
+}
+
+export function ChangeBadge({ changePct, periodLabel }: Props): ReactNode {
+  const label = [formatChangePct(changePct), periodLabel].filter(Boolean).join(' ');
+  return <Badge tone={TONES[getTrend(changePct)]} label={label} />;
+}

@@ -1,0 +1,104 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChangeBadge } from '../ChangeBadge';
+import { QUOTE_CHART_HEIGHT, QuoteChart } from '../QuoteChart';
+
+import { QueryPlaceholder } from '@/components/states/QueryView';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useCityTime } from '@/hooks/useCityTime';
+import { useMainOfficialRates } from '@/hooks/useMainOfficialRates';
+import { api, type HistoryRange, type Quote } from '@/services/generated';
+import { radii, spacing } from '@/theme';
+import { BASE_CURRENCIES, formatQuotePrice, formatQuoteValue } from '@/utils/quotes';
+
+const RANGES: HistoryRange[] = ['1d', '7d', '30d'];
+
+/** The latest price of `quote`, with the chart and the extremes of the chosen range. */
+export function QuoteOverview({ quote }: { quote: Quote }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime } = useCityTime();
+  const { symbol } = quote;
+  const [range, setRange] = useState<HistoryRange>('7d');
+  const query = useCachedQuery(api.endpoints.getQuoteHistory, { symbol, range });
+  const history = query.data;
+  const officialRate = useMainOfficialRates().find(
+    (rate) => rate.currency === BASE_CURRENCIES[symbol],
+  );
+
+  return (
+    <>
+      <View>
+        <Text variant="caption" color="textSecondary">
+          {t(`rates.instruments.${symbol}.name`)} · {formatDateTime(quote.at)}
+        </Text>
+        <Row wrap>
+          <Text variant="display" tabular maxFontSizeMultiplier={1.3}>
+            {formatQuotePrice(quote.value, quote.unit)}
+          </Text>
+          <ChangeBadge
+            changePct={history?.changePct}
+            periodLabel={t(`rates.quote.periods.${range}`)}
+          />
+        </Row>
+      </View>
+      <Card padded style={styles.chartCard}>
+        <SegmentedControl
+          options={RANGES.map((value) => ({ value, label: t(`rates.quote.ranges.${value}`) }))}
+          value={range}
+          onChange={setRange}
+        />
+        {history ? (
+          <QuoteChart history={history} range={range} />
+        ) : (
+          <QueryPlaceholder
+            query={query}
+            skeleton={<SkeletonBlock height={QUOTE_CHART_HEIGHT} radius={radii.field} />}
+          />
+        )}
+      </Card>
+      <Row style={styles.statistics}>
+        <Statistic label={t('rates.quote.minimum')} value={history?.minimum} />
+        <Statistic label={t('rates.quote.maximum')} value={history?.maximum} />
+        {officialRate && (
+          <Statistic label={t('rates.segments.official')} value={officialRate.unitRate} />
+        )}
+      </Row>
+    </>
+  );
+}
+
+export function QuoteOverviewSkeleton(): ReactNode {
+  return (
+    <>
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock width="60%" height={36} />
+      <SkeletonBlock height={QUOTE_CHART_HEIGHT} radius={radii.card} />
+    </>
+  );
+}
+
+function Statistic({ label, value }: { label: string; value?: string | null }): ReactNode {
+  return (
+    <Card accessible style={styles.statistic}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+        {label}
+      </Text>
+      <Text variant="subheading" tabular maxFontSizeMultiplier={1.2}>
+        {value ? formatQuoteValue(value) : '—'}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chartCard: { gap: spacing.md },
+  statistics: { alignItems: 'stretch' },
+  statistic: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
+});
