@@ -7,14 +7,14 @@ import { Text } from '@/components/ui/Text';
 import { useStyles } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme';
 import { formatRate } from '@/utils/money';
+import { RATE_SIDES, type RateSide } from '@/utils/officeRates';
 
-const SIDES = ['buy', 'sell'] as const;
 const CELL_GAP = 6;
 const CELL_WIDTH = 72;
 
 interface Props {
-  rate: Record<(typeof SIDES)[number], string>;
-  highlightedSide?: (typeof SIDES)[number];
+  rate: Record<RateSide, string>;
+  highlightedSide?: RateSide;
 }
 
 /** An office's buy and sell rates, in the columns of `RateColumnTitles`. */
@@ -23,7 +23,7 @@ export function RateCells({ rate, highlightedSide }: Props): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <Row gap={CELL_GAP}>
-      {SIDES.map((side) => (
+      {RATE_SIDES.map((side) => (
         <View key={side} style={[styles.cell, side === highlightedSide && styles.highlighted]}>
           <Text
             weight="semibold"
@@ -48,7 +48,7 @@ export function RateColumnTitles({ caption }: { caption: string }): ReactNode {
       <Text variant="caption" color="textSecondary" style={styles.caption}>
         {caption}
       </Text>
-      {SIDES.map((side) => (
+      {RATE_SIDES.map((side) => (
         <Text
           key={side}
           variant="caption"

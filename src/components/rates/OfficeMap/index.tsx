@@ -1,0 +1,76 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { OfficeRow } from '../OfficeRow';
+
+import { ClusteredMap } from '@/components/map/ClusteredMap';
+import { MapPin } from '@/components/map/MapPin';
+import { RouteSheet } from '@/components/map/RouteSheet';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { useNow } from '@/hooks/useNow';
+import type { OfficeRanking } from '@/hooks/useOfficeRanking';
+import { useRouteLauncher } from '@/hooks/useRouteLauncher';
+import { floatingShadow, spacing } from '@/theme';
+import { formatRate } from '@/utils/money';
+import { isRateStale } from '@/utils/officeRates';
+import { resolveOpenState } from '@/utils/openStatus';
+
+/** The offices with their rate on the pin. The best one is selected until the user picks another. */
+export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const now = useNow();
+  const { openRoute, routeSheet } = useRouteLauncher();
+  const { query, side, bestOffice } = ranking;
+  const [chosenId, setChosenId] = useState<string>();
+  const offices = useMemo(
+    () => query.data?.map((office) => ({ ...office, id: office.organizationId })) ?? [],
+    [query.data],
+  );
+  const selectedOffice =
+    offices.find(({ id }) => id === chosenId) ??
+    offices.find(({ id }) => id === bestOffice?.organizationId) ??
+    offices[0];
+
+  return (
+    <>
+      <ClusteredMap
+        items={offices}
+        getLabel={(office) => `${office.name}, ${formatRate(office[side])}`}
+        selectedId={selectedOffice?.id}
+        onSelect={(office) => setChosenId(office?.id)}
+        renderPin={(office, isSelected) => (
+          <MapPin
+            text={formatRate(office[side])}
+            icon={isRateStale(office, now) ? 'time-outline' : undefined}
+            isSelected={isSelected}
+            isClosed={resolveOpenState(office.openStatus, now) === 'closed'}
+          />
+        )}
+        footer={
+          selectedOffice && (
+            <Card style={[styles.card, { marginBottom: insets.bottom }]}>
+              <OfficeRow office={selectedOffice} ranking={ranking} />
+              <Button
+                compact
+                icon="navigate"
+                label={t('map.route.action')}
+                onPress={() => openRoute(selectedOffice)}
+                style={styles.route}
+              />
+            </Card>
+          )
+        }
+      />
+      <RouteSheet {...routeSheet} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { boxShadow: floatingShadow },
+  route: { marginHorizontal: 14, marginBottom: spacing.md },
+});
