@@ -6,7 +6,12 @@ import type { ListState } from './usePagedQuery';
 import { type PushDelivery, usePushDelivery } from './usePushDelivery';
 import { useWrite } from './useWrite';
 
-import { type Alert, api, useDeleteAlertMutation, useSaveAlertMutation } from '@/services/generated';
+import {
+  type Alert,
+  api,
+  useDeleteAlertMutation,
+  useSaveAlertMutation,
+} from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 import type { AlertDraft } from '@/utils/alerts';

@@ -1,6 +1,7 @@
+import { sockets } from '@/device/native/sockets';
+
 import type { FakeDevice } from '../../device';
 
-import { sockets } from '@/device/native/sockets';
 
 /** A browser has the same WebSocket API as a phone, so the preview uses the real adapter. */
 export function connectBrowserSockets(device: FakeDevice): void {

@@ -13,8 +13,8 @@ import { StateMessage } from '@/components/states/StateMessage';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAlerts } from '@/hooks/useAlerts';
-import { useCachedQuery } from '@/hooks/useCachedQuery';
-import { api, type QuoteSymbol } from '@/services/generated';
+import { useQuoteDetail } from '@/hooks/useQuoteDetail';
+import type { QuoteSymbol } from '@/services/generated';
 import { ALERT_WINDOWS, type AlertDraft, createAlertDraft } from '@/utils/alerts';
 import { QUOTE_SYMBOLS } from '@/utils/quotes';
 
@@ -22,15 +22,14 @@ export default function QuoteScreen(): ReactNode {
   const params = useLocalSearchParams<{ symbol: string }>();
   const symbol = QUOTE_SYMBOLS.find((knownSymbol) => knownSymbol === params.symbol);
   if (!symbol) return <ErrorMessage error={{ status: 404 }} />;
-  return <QuoteDetail key={symbol} symbol={symbol} />;
+  return <QuotePage key={symbol} symbol={symbol} />;
 }
 
-function QuoteDetail({ symbol }: { symbol: QuoteSymbol }): ReactNode {
+function QuotePage({ symbol }: { symbol: QuoteSymbol }): ReactNode {
   const { t } = useTranslation();
-  const query = useCachedQuery(api.endpoints.listQuotes, undefined);
+  const { quoteQuery: query, ...chartProps } = useQuoteDetail(symbol);
   const collection = useAlerts();
   const [draft, setDraft] = useState<AlertDraft>();
-  const quote = query.data?.items.find((item) => item.symbol === symbol);
   const alerts = collection.query.data?.filter((alert) => alert.symbol === symbol) ?? [];
 
   return (
@@ -40,7 +39,9 @@ function QuoteDetail({ symbol }: { symbol: QuoteSymbol }): ReactNode {
           title: t(`rates.instruments.${symbol}.title`),
           headerRight: () => (
             <IconButton
-              icon={alerts.some(({ enabled }) => enabled) ? 'notifications' : 'notifications-outline'}
+              icon={
+                alerts.some(({ enabled }) => enabled) ? 'notifications' : 'notifications-outline'
+              }
               label={t('alerts.configure')}
               onPress={() => setDraft(alerts[0] ?? createAlertDraft(symbol, alerts))}
             />
@@ -49,10 +50,10 @@ function QuoteDetail({ symbol }: { symbol: QuoteSymbol }): ReactNode {
       />
       <ScrollPage onRefresh={query.refresh}>
         <QueryView query={query} skeleton={<QuoteOverviewSkeleton />}>
-          {() =>
+          {(quote) =>
             quote ? (
               <>
-                <QuoteOverview quote={quote} />
+                <QuoteOverview quote={quote} {...chartProps} />
                 <AlertList alerts={alerts} collection={collection} onEdit={setDraft} />
                 {alerts.length < ALERT_WINDOWS.length && (
                   <Button

@@ -45,7 +45,7 @@ export function OfficesSegment(): ReactNode {
       </RatesHeader>
       <QueryList
         query={query}
-        listKey={`${currency}-${side}`}
+        listKey={`${currency}-${origin ? 'distance' : side}`}
         filters={<OfficeCalculator bestRate={bestRates[side]} />}
         header={
           <>
@@ -86,7 +86,10 @@ export function OfficesSegment(): ReactNode {
                 title: t('rates.offices.noneOpen.title'),
                 text: t('rates.offices.noneOpen.text'),
                 actions: [
-                  { label: t('rates.offices.noneOpen.action'), onPress: () => setIsOpenOnly(false) },
+                  {
+                    label: t('rates.offices.noneOpen.action'),
+                    onPress: () => setIsOpenOnly(false),
+                  },
                 ],
               }
             : {

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,23 +11,25 @@ import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
 import { useMainOfficialRates } from '@/hooks/useMainOfficialRates';
-import { api, type HistoryRange, type Quote } from '@/services/generated';
+import type { QuoteDetail } from '@/hooks/useQuoteDetail';
+import type { HistoryRange, Quote } from '@/services/generated';
 import { radii, spacing } from '@/theme';
 import { BASE_CURRENCIES, formatQuotePrice, formatQuoteValue } from '@/utils/quotes';
 
 const RANGES: HistoryRange[] = ['1d', '7d', '30d'];
 
+interface Props extends Omit<QuoteDetail, 'quoteQuery'> {
+  quote: Quote;
+}
+
 /** The latest price of `quote`, with the chart and the extremes of the chosen range. */
-export function QuoteOverview({ quote }: { quote: Quote }): ReactNode {
+export function QuoteOverview({ quote, historyQuery, range, setRange }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useCityTime();
   const { symbol } = quote;
-  const [range, setRange] = useState<HistoryRange>('7d');
-  const query = useCachedQuery(api.endpoints.getQuoteHistory, { symbol, range });
-  const history = query.data;
+  const history = historyQuery.data;
   const officialRate = useMainOfficialRates().find(
     (rate) => rate.currency === BASE_CURRENCIES[symbol],
   );
@@ -58,7 +60,7 @@ export function QuoteOverview({ quote }: { quote: Quote }): ReactNode {
           <QuoteChart history={history} range={range} />
         ) : (
           <QueryPlaceholder
-            query={query}
+            query={historyQuery}
             skeleton={<SkeletonBlock height={QUOTE_CHART_HEIGHT} radius={radii.field} />}
           />
         )}
