@@ -5,8 +5,8 @@ import type { AlertCollection } from './useAlerts';
 import { useSignIn } from './useSignIn';
 
 import { useDevice } from '@/device';
+import { type AlertDraft, formatThreshold, parseThreshold } from '@/services/alerts';
 import type { AlertWindow } from '@/services/generated';
-import { type AlertDraft, formatThreshold, parseThreshold } from '@/utils/alerts';
 import { showSuccessToast } from '@/utils/toast';
 
 interface AlertFormValues {

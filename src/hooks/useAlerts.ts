@@ -6,6 +6,7 @@ import type { ListState } from './usePagedQuery';
 import { type PushDelivery, usePushDelivery } from './usePushDelivery';
 import { useWrite } from './useWrite';
 
+import type { AlertDraft } from '@/services/alerts';
 import {
   type Alert,
   api,
@@ -14,7 +15,6 @@ import {
 } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
-import type { AlertDraft } from '@/utils/alerts';
 
 export interface AlertCollection {
   query: ListState<Alert>;

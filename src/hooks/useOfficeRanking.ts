@@ -5,11 +5,6 @@ import { useNow } from './useNow';
 import type { ListState } from './usePagedQuery';
 
 import { api, type RankedOffice } from '@/services/generated';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { selectCurrency, selectRateSide } from '@/store/rateSelection';
-import { prefetchResponse } from '@/store/responseCache';
-import { measureDistance } from '@/utils/distance';
-import { OFFICE_CURRENCIES } from '@/utils/money';
 import {
   findBestOffice,
   findBestRate,
@@ -17,7 +12,12 @@ import {
   RATE_SIDES,
   type RateSide,
   removeExpiredRates,
-} from '@/utils/officeRates';
+} from '@/services/officeRates';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectCurrency, selectRateSide } from '@/store/rateSelection';
+import { prefetchResponse } from '@/store/responseCache';
+import { measureDistance } from '@/utils/distance';
+import { OFFICE_CURRENCIES } from '@/utils/money';
 import { resolveOpenState } from '@/utils/openStatus';
 import type { Coordinates } from '@/utils/region';
 

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { OfficeCurrency } from '@/services/generated';
+import type { RateSide } from '@/services/officeRates';
 import { parseDecimalInput } from '@/utils/decimal';
-import type { RateSide } from '@/utils/officeRates';
 
 interface RateSelection {
   currency: OfficeCurrency;

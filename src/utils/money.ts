@@ -2,9 +2,7 @@ import Decimal from 'decimal.js';
 
 import { formatDecimal, NO_BREAK_SPACE } from './decimal';
 
-import type { OfficeCurrency, OfficialRateItem } from '@/services/generated';
-
-export const OFFICE_CURRENCIES: OfficeCurrency[] = ['USD', 'EUR', 'RUB'];
+export const OFFICE_CURRENCIES = ['USD', 'EUR', 'RUB'] as const;
 export const CURRENCY_SIGNS = { KZT: '₸', USD: '$', EUR: '€', RUB: '₽' } as const;
 export const MAX_AMOUNT_LENGTH = 15;
 
@@ -14,7 +12,10 @@ const Money = Decimal.clone({ precision: 50, rounding: Decimal.ROUND_HALF_UP });
 export type Trend = 'up' | 'down' | 'flat';
 
 /** `rateKzt` is the price of `quant` units. */
-type QuotedRate = Pick<OfficialRateItem, 'rateKzt' | 'quant'>;
+interface QuotedRate {
+  rateKzt: string;
+  quant: number;
+}
 
 export function convertToTenge(amount: string, { rateKzt, quant }: QuotedRate): string {
   return new Money(amount).times(rateKzt).dividedBy(quant).toFixed(2);

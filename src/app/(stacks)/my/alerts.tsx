@@ -12,8 +12,8 @@ import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useAlerts } from '@/hooks/useAlerts';
-import { type AlertDraft, createAlertDraft } from '@/utils/alerts';
-import { QUOTE_SYMBOLS } from '@/utils/quotes';
+import { type AlertDraft, createAlertDraft } from '@/services/alerts';
+import { QUOTE_SYMBOLS } from '@/services/quotes';
 
 export default function MyAlertsScreen(): ReactNode {
   const { t } = useTranslation();

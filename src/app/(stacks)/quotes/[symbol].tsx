@@ -14,9 +14,9 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAlerts } from '@/hooks/useAlerts';
 import { useQuoteDetail } from '@/hooks/useQuoteDetail';
+import { ALERT_WINDOWS, type AlertDraft, createAlertDraft } from '@/services/alerts';
 import type { QuoteSymbol } from '@/services/generated';
-import { ALERT_WINDOWS, type AlertDraft, createAlertDraft } from '@/utils/alerts';
-import { QUOTE_SYMBOLS } from '@/utils/quotes';
+import { QUOTE_SYMBOLS } from '@/services/quotes';
 
 export default function QuoteScreen(): ReactNode {
   const params = useLocalSearchParams<{ symbol: string }>();

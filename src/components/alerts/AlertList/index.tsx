@@ -12,9 +12,9 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
 import type { AlertCollection } from '@/hooks/useAlerts';
 import { useCityTime } from '@/hooks/useCityTime';
+import { formatThreshold } from '@/services/alerts';
 import type { Alert } from '@/services/generated';
 import { spacing } from '@/theme';
-import { formatThreshold } from '@/utils/alerts';
 
 interface Props {
   collection: AlertCollection;

@@ -16,11 +16,11 @@ import { Toggle } from '@/components/ui/Toggle';
 import { useAlertForm } from '@/hooks/useAlertForm';
 import type { AlertCollection } from '@/hooks/useAlerts';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { ALERT_WINDOWS, type AlertDraft, findAlert, formatThreshold } from '@/services/alerts';
 import { api } from '@/services/generated';
+import { formatQuotePrice } from '@/services/quotes';
 import { spacing } from '@/theme';
-import { ALERT_WINDOWS, type AlertDraft, findAlert, formatThreshold } from '@/utils/alerts';
 import { computePercentage } from '@/utils/money';
-import { formatQuotePrice } from '@/utils/quotes';
 
 interface Props {
   draft: AlertDraft;

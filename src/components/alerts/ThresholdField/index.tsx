@@ -8,8 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
 import { useStyles } from '@/hooks/useTheme';
+import { formatThreshold, parseThreshold, stepThreshold, THRESHOLD_PCT } from '@/services/alerts';
 import { radii, sizes, spacing, type Theme, typography } from '@/theme';
-import { formatThreshold, parseThreshold, stepThreshold, THRESHOLD_PCT } from '@/utils/alerts';
 
 const PRESETS_PCT = [0.5, 1, 2, 5, 10];
 

@@ -5,9 +5,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useStyles } from '@/hooks/useTheme';
 import type { QuoteSymbol } from '@/services/generated';
+import { BASE_CURRENCIES } from '@/services/quotes';
 import { radii, sizes, type Theme } from '@/theme';
 import { CURRENCY_SIGNS } from '@/utils/money';
-import { BASE_CURRENCIES } from '@/utils/quotes';
 
 const GOLD_SIGN = 'Au';
 

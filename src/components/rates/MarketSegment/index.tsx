@@ -13,7 +13,7 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
 import { api, type Quote } from '@/services/generated';
-import { BASE_CURRENCIES } from '@/utils/quotes';
+import { BASE_CURRENCIES } from '@/services/quotes';
 
 /** A quote that is this much older than the newest one shows its own time. */
 const MAX_QUOTE_LAG_MS = 60 * 60 * 1000;

@@ -13,9 +13,9 @@ import { Card } from '@/components/ui/Card';
 import { useNow } from '@/hooks/useNow';
 import type { OfficeRanking } from '@/hooks/useOfficeRanking';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
+import { isRateStale } from '@/services/officeRates';
 import { floatingShadow, spacing } from '@/theme';
 import { formatRate } from '@/utils/money';
-import { isRateStale } from '@/utils/officeRates';
 import { resolveOpenState } from '@/utils/openStatus';
 
 /** The offices with their rate on the pin. The best one is selected until the user picks another. */

@@ -14,6 +14,7 @@ import { useCityTime } from '@/hooks/useCityTime';
 import type { OfficeRanking } from '@/hooks/useOfficeRanking';
 import { useDistanceText } from '@/hooks/useUserPosition';
 import type { RankedOffice } from '@/services/generated';
+import { isRateStale } from '@/services/officeRates';
 import { useAppSelector } from '@/store/hooks';
 import { selectAmount } from '@/store/rateSelection';
 import { spacing } from '@/theme';
@@ -24,7 +25,6 @@ import {
   formatTenge,
   getTrend,
 } from '@/utils/money';
-import { isRateStale } from '@/utils/officeRates';
 
 /** On a narrower window, the name takes a line of its own above the rates. */
 const MIN_WIDTH_WITH_INLINE_NAME = 360;

@@ -13,8 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
 import { api } from '@/services/generated';
+import { isRateStale } from '@/services/officeRates';
 import { spacing } from '@/theme';
-import { isRateStale } from '@/utils/officeRates';
 
 /** The rates of one exchange office. A rate too old for the ranking stays here with its date. */
 export function OrganizationRates({ organizationId }: { organizationId: string }): ReactNode {

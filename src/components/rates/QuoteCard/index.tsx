@@ -13,10 +13,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useCityTime } from '@/hooks/useCityTime';
 import { useStyles } from '@/hooks/useTheme';
 import type { Quote } from '@/services/generated';
+import { formatQuotePrice } from '@/services/quotes';
 import { radii, spacing, type Theme } from '@/theme';
 import { scaleToFrame } from '@/utils/chart';
 import { getTrend } from '@/utils/money';
-import { formatQuotePrice } from '@/utils/quotes';
 
 const SPARKLINE_FRAME = { width: 64, height: 36, inset: 2 };
 /** On a narrower window, the tile gives its space to the name and the price. */

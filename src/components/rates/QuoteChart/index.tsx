@@ -11,10 +11,10 @@ import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
 import { useStyles, useTheme } from '@/hooks/useTheme';
 import type { HistoryRange, QuoteHistory, QuotePoint } from '@/services/generated';
+import { formatQuotePrice } from '@/services/quotes';
 import { radii, spacing, type Theme } from '@/theme';
 import { findNearestIndex, type Point, scaleToFrame } from '@/utils/chart';
 import { formatChangePct, getTrend, type Trend } from '@/utils/money';
-import { formatQuotePrice } from '@/utils/quotes';
 
 const PLOT_HEIGHT = 190;
 const PLOT_INSET = 7;

@@ -15,8 +15,8 @@ import { useCityTime } from '@/hooks/useCityTime';
 import { useMainOfficialRates } from '@/hooks/useMainOfficialRates';
 import type { QuoteDetail } from '@/hooks/useQuoteDetail';
 import type { HistoryRange, Quote } from '@/services/generated';
+import { BASE_CURRENCIES, formatQuotePrice, formatQuoteValue } from '@/services/quotes';
 import { radii, spacing } from '@/theme';
-import { BASE_CURRENCIES, formatQuotePrice, formatQuoteValue } from '@/utils/quotes';
 
 const RANGES: HistoryRange[] = ['1d', '7d', '30d'];
 

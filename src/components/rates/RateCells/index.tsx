@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useStyles } from '@/hooks/useTheme';
+import { RATE_SIDES, type RateSide } from '@/services/officeRates';
 import { radii, spacing, type Theme } from '@/theme';
 import { formatRate } from '@/utils/money';
-import { RATE_SIDES, type RateSide } from '@/utils/officeRates';
 
 const CELL_GAP = 6;
 const CELL_WIDTH = 72;

@@ -9,11 +9,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/device';
 import type { OfficeRanking } from '@/hooks/useOfficeRanking';
 import { useStyles } from '@/hooks/useTheme';
+import { RATE_SIDES, type RateSide } from '@/services/officeRates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { rateSelectionChanged, selectCurrency, selectRateSide } from '@/store/rateSelection';
 import { radii, spacing, type Theme } from '@/theme';
 import { CURRENCY_SIGNS, formatRate, OFFICE_CURRENCIES } from '@/utils/money';
-import { RATE_SIDES, type RateSide } from '@/utils/officeRates';
 
 /** The header's choice of a currency and of selling or buying it. */
 export function RateSelector({ bestRates }: Pick<OfficeRanking, 'bestRates'>): ReactNode {

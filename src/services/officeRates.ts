@@ -1,8 +1,8 @@
 import Decimal from 'decimal.js';
 
-import { resolveOpenState } from './openStatus';
+import type { OfficeRateItem, RankedOffice } from './generated';
 
-import type { OfficeRateItem, RankedOffice } from '@/services/generated';
+import { resolveOpenState } from '@/utils/openStatus';
 
 /** In the office's terms: a user who buys dollars pays its `sell` rate. */
 export const RATE_SIDES = ['buy', 'sell'] as const;

@@ -1,9 +1,9 @@
 import Decimal from 'decimal.js';
 
-import { formatDecimal } from './decimal';
-import { appendCurrencySign } from './money';
+import type { OfficeCurrency, QuoteSymbol, QuoteUnit } from './generated';
 
-import type { OfficeCurrency, QuoteSymbol, QuoteUnit } from '@/services/generated';
+import { formatDecimal } from '@/utils/decimal';
+import { appendCurrencySign } from '@/utils/money';
 
 export const QUOTE_SYMBOLS: QuoteSymbol[] = ['USDKZT', 'EURKZT', 'RUBKZT', 'BRENT', 'XAU'];
 
