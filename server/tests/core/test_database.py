@@ -64,6 +64,17 @@ async def test_frozen_database_gives_503_until_it_resumes(proxy, guest):
     assert (outage_statuses, await get_status(guest)) == ([503, 503], 200)
 
 
+@pytest.mark.usefixtures("short_timeouts")
+async def test_requests_during_a_known_freeze_share_one_probe(proxy, guest):
+    proxy.is_forwarding.clear()
+    await get_status(guest)
+    earlier_count = proxy.connection_count
+
+    await asyncio.gather(*(get_status(guest) for _ in range(20)))
+
+    assert proxy.connection_count - earlier_count == 1
+
+
 async def test_slow_statement_on_a_responsive_database_completes(database, monkeypatch):
     monkeypatch.setattr(watchdog, "PROBE_INTERVAL_SECONDS", 0.01)
 

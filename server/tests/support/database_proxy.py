@@ -11,6 +11,7 @@ class DatabaseProxy:
     def __init__(self, database_url):
         self.target = make_url(database_url)
         self.port = 0
+        self.connection_count = 0
         self.writers = []
         self.is_forwarding = asyncio.Event()
         self.is_forwarding.set()
@@ -38,6 +39,7 @@ class DatabaseProxy:
         return await asyncio.open_connection(host, port)
 
     async def handle_client(self, client_reader, client_writer):
+        self.connection_count += 1
         target_reader, target_writer = await self.open_target_connection()
         self.writers += [client_writer, target_writer]
         await asyncio.gather(

@@ -62,7 +62,7 @@ def exit_on_database_error() -> Iterator[None]:
     try:
         yield
     except DatabaseUnavailableError as error:
-        reason = str(error.__cause__) or "timeout"
+        reason = str(error.__cause__ or "") or "no response"
         exit_with_error(f"Cannot reach PostgreSQL at DATABASE_URL: {reason}")
     except DBAPIError as error:
         if isinstance(error.driver_exception, UndefinedTableError):

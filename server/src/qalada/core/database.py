@@ -42,7 +42,7 @@ class DatabaseUnavailableError(ServiceUnavailableError):
 class Database:
     def __init__(self, url: str, pool_size: int = DEFAULT_POOL_SIZE) -> None:
         self.url = url
-        self.watchdog = Watchdog(self.is_responsive)
+        self.watchdog = Watchdog(self.probe_server)
         self.engine = create_async_engine(
             "postgresql+asyncpg://",
             # asyncpg parses the address itself, so libpq options such as `sslmode` work.
@@ -63,18 +63,23 @@ class Database:
         self.watchdog.add_connection(connection)
         return connection
 
-    async def is_responsive(self) -> bool:
-        """A refusal, such as for too many connections, is also a response."""
+    async def probe_server(self) -> bool:
+        """Return whether the server answers. An error such as "too many clients" is an answer."""
         try:
-            connection = await self.open_driver_connection()
+            connection = await asyncpg.connect(self.url, timeout=CONNECT_TIMEOUT_SECONDS)
         except CONNECTION_ERRORS as error:
             return not isinstance(error, OSError)
         connection.terminate()
         return True
 
+    async def check_server(self) -> None:
+        if not await self.watchdog.check_server():
+            raise DatabaseUnavailableError
+
     @asynccontextmanager
     async def connect(self) -> AsyncIterator[AsyncConnection]:
         """Yield an autocommit connection, for reads."""
+        await self.check_server()
         with self.watchdog.watch_operation():
             async with acquire_connection(self.autocommit_engine) as connection:
                 yield connection
@@ -82,6 +87,7 @@ class Database:
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncConnection]:
         """Yield a transaction that commits on exit and rolls back on an exception."""
+        await self.check_server()
         with self.watchdog.watch_operation():
             async with acquire_connection(self.engine) as connection, connection.begin():
                 yield connection

@@ -4,7 +4,8 @@ A statement timeout cannot tell that from a long import or export. A new connect
 """
 
 import asyncio
-from collections.abc import Awaitable, Callable, Iterator
+import time
+from collections.abc import Callable, Coroutine, Iterator
 from contextlib import contextmanager
 from typing import TypeAlias
 from weakref import WeakSet
@@ -20,13 +21,21 @@ logger = structlog.get_logger()
 
 
 class Watchdog:
-    def __init__(self, is_responsive: Callable[[], Awaitable[bool]]) -> None:
-        self.is_responsive = is_responsive
+    def __init__(self, probe_server: Callable[[], Coroutine[None, None, bool]]) -> None:
+        self.probe_server = probe_server
         self.connections: WeakSet[DriverConnection] = WeakSet()
+        self.is_server_responsive = True
         self.probe_task: asyncio.Task[None] | None = None
+        self.next_probe_time = 0.0
 
     def add_connection(self, connection: DriverConnection) -> None:
         self.connections.add(connection)
+
+    async def check_server(self) -> bool:
+        """During an outage, callers share one probe instead of queueing for the pool."""
+        if not self.is_server_responsive:
+            await asyncio.shield(self.start_probe())
+        return self.is_server_responsive
 
     @contextmanager
     def watch_operation(self) -> Iterator[None]:
@@ -34,25 +43,32 @@ class Watchdog:
         loop = asyncio.get_running_loop()
         timer: asyncio.TimerHandle
 
-        def start_probe() -> None:
+        def handle_timer() -> None:
             nonlocal timer
-            timer = loop.call_later(PROBE_INTERVAL_SECONDS, start_probe)
-            if self.probe_task is None or self.probe_task.done():
-                self.probe_task = loop.create_task(self.probe_server())
+            timer = loop.call_later(PROBE_INTERVAL_SECONDS, handle_timer)
+            if time.monotonic() >= self.next_probe_time:
+                self.start_probe()
 
-        timer = loop.call_later(PROBE_INTERVAL_SECONDS, start_probe)
+        timer = loop.call_later(PROBE_INTERVAL_SECONDS, handle_timer)
         try:
             yield
         finally:
             timer.cancel()
 
-    async def probe_server(self) -> None:
+    def start_probe(self) -> asyncio.Task[None]:
+        if self.probe_task is None or self.probe_task.done():
+            self.next_probe_time = time.monotonic() + PROBE_INTERVAL_SECONDS
+            self.probe_task = asyncio.create_task(self.run_probe())
+        return self.probe_task
+
+    async def run_probe(self) -> None:
         # Connections opened during the probe belong to a server that has come back.
         connections = list(self.connections)
-        if await self.is_responsive():
-            # Bounds the rate of probes when many operations are slow at once.
-            await asyncio.sleep(PROBE_INTERVAL_SECONDS)
-            return
-        logger.error("database_unresponsive")
-        for connection in connections:
-            connection.terminate()
+        # On this event loop, a CPU-bound job could make the probe time out.
+        self.is_server_responsive = await asyncio.to_thread(
+            lambda: asyncio.run(self.probe_server())
+        )
+        if not self.is_server_responsive:
+            logger.error("database_unresponsive")
+            for connection in connections:
+                connection.terminate()
