@@ -9,7 +9,7 @@ from collections.abc import Iterable
 from enum import StrEnum
 from functools import lru_cache
 
-import snowballstemmer
+from Stemmer import Stemmer
 
 from qalada.core.text import split_words
 
@@ -33,7 +33,7 @@ STEMMED_FIELDS = (FieldWeight.CATEGORY, FieldWeight.TAG)
 @lru_cache(maxsize=4096)
 def stem_word(word: str) -> str:
     # A stemmer is stateful, so it is not shared between calls.
-    stem: str = snowballstemmer.stemmer("russian").stemWord(word)
+    stem: str = Stemmer("russian").stemWord(word)
     return stem
 
 
