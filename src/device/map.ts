@@ -12,6 +12,8 @@ export interface MapViewProps extends PropsWithChildren {
   isDark: boolean;
   /** False makes a still picture that ignores touches. Defaults to true. */
   isInteractive?: boolean;
+  /** The height that other content covers at the bottom; Google's logo must stay above it. */
+  bottomInset?: number;
   /** Pass it only while the location permission is granted. */
   userPosition?: Coordinates;
   /** A press outside any marker. */

@@ -32,6 +32,7 @@ function MapView({
   initialRegion,
   isDark,
   isInteractive = true,
+  bottomInset = 0,
   userPosition,
   onPress,
   onRegionChange,
@@ -51,6 +52,7 @@ function MapView({
       style={StyleSheet.absoluteFill}
       pointerEvents={isInteractive ? 'auto' : 'none'}
       initialRegion={toGoogleRegion(initialRegion)}
+      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
       customMapStyle={isDark ? darkMapStyle : lightMapStyle}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}

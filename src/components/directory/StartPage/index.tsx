@@ -30,12 +30,13 @@ export function StartPage({ search }: { search: DirectorySearch }): ReactNode {
   );
   useOpenStatusRefresh(featured.data?.items);
 
-  const refreshPage = (): Promise<unknown> =>
-    Promise.all([categories.refresh(), featured.refresh()]);
+  async function refreshPage(): Promise<void> {
+    await Promise.all([categories.refresh(), featured.refresh()]);
+  }
 
   return (
     <ScrollPage onRefresh={refreshPage}>
-      <QueryView query={categories} skeleton={<CategoryGridSkeleton />}>
+      <QueryView query={{ ...categories, refresh: refreshPage }} skeleton={<CategoryGridSkeleton />}>
         {(items) =>
           featured.data?.items.length === 0 ? (
             <StateMessage

@@ -6,6 +6,7 @@ import { MapPin, type MapPinProps } from '../MapPin';
 
 import { useDevice } from '@/device';
 import { useTheme } from '@/hooks/useTheme';
+import { radii } from '@/theme';
 import { type Coordinates, createRegion, REGION_WIDTHS } from '@/utils/region';
 
 interface Props extends Pick<MapPinProps, 'icon' | 'hue'> {
@@ -24,6 +25,7 @@ export function LocationMap({ position, icon = 'location', hue }: Props): ReactN
         initialRegion={createRegion(position, REGION_WIDTHS.street)}
         isDark={isDark}
         isInteractive={false}
+        bottomInset={radii.sheet}
       >
         <Marker position={position} label={t('map.place')}>
           <MapPin icon={icon} hue={hue} />

@@ -1,0 +1,51 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { map } from './map';
+
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'GoogleMapView',
+  Marker: 'GoogleMarker',
+  PROVIDER_GOOGLE: 'google',
+}));
+
+const REGION = { lat: 51.1, lng: 71.4, latDelta: 0.1, lngDelta: 0.2 };
+const COORDINATE = { latitude: 51.2, longitude: 71.5 };
+
+afterEach(() => jest.useRealTimers());
+
+test('a press on a marker is not also a press on the map', () => {
+  const onPress = jest.fn();
+  render(<map.MapView initialRegion={REGION} isDark={false} onPress={onPress} />);
+
+  screen.root.props.onPress({ nativeEvent: { action: 'marker-press', coordinate: COORDINATE } });
+  screen.root.props.onPress({ nativeEvent: { coordinate: COORDINATE } });
+
+  expect(onPress.mock.calls).toEqual([[{ lat: 51.2, lng: 71.5 }]]);
+});
+
+test('a region survives the conversion to the library and back', () => {
+  const onRegionChange = jest.fn();
+  render(<map.MapView initialRegion={REGION} isDark onRegionChange={onRegionChange} />);
+
+  screen.root.props.onRegionChangeComplete(screen.root.props.initialRegion);
+
+  expect(onRegionChange).toHaveBeenCalledWith(REGION);
+});
+
+test('a marker is tracked only until its new content is drawn', () => {
+  jest.useFakeTimers();
+  const buildMarker = (text) => (
+    <map.Marker position={REGION} label="Шипа">
+      <Text>{text}</Text>
+    </map.Marker>
+  );
+  render(buildMarker('1'));
+  act(() => jest.runAllTimers());
+  expect(screen.root.props.tracksViewChanges).toBe(false);
+
+  screen.rerender(buildMarker('2'));
+
+  expect(screen.root.props.tracksViewChanges).toBe(true);
+});

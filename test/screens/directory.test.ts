@@ -1,0 +1,366 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import { createFakeDevice } from '@dev/device';
+import { enterText, press } from '@test/actions';
+import { buildCategory, buildOrganization } from '@test/factories/organizations';
+import { setUpMemoryServer } from '@test/memoryServer';
+import { renderApp } from '@test/renderApp';
+
+const SEARCH_LABEL = 'Поиск по справочнику';
+
+const server = setUpMemoryServer();
+
+beforeEach(() => {
+  server.setRows('/categories', [
+    buildCategory(),
+    buildCategory({ id: 'food', nameRu: 'Еда', icon: 'food' }),
+    buildCategory({ id: 'cafe', nameRu: 'Кафе', icon: 'food', parentId: 'food' }),
+  ]);
+  server.setRows('/tags', [
+    { id: '1', label: '24/7' },
+    { id: '2', label: 'доставка' },
+  ]);
+  server.setRows('/organizations', [buildOrganization()]);
+  setPins([buildOrganization()]);
+});
+afterEach(() => jest.restoreAllMocks());
+
+function setPins(items, truncated = false) {
+  server.setReply('GET /organizations/pins', { items, truncated, correctedQuery: null });
+}
+
+async function openDirectory(location = {}) {
+  const device = createFakeDevice();
+  Object.assign(device.location, location);
+  const app = await renderApp({ url: '/directory', device });
+  await screen.findByText('Шипа');
+  return app;
+}
+
+async function searchFor(text) {
+  await enterText(SEARCH_LABEL, text);
+  await act(async () => fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing'));
+  await screen.findByText('Карта');
+}
+
+function expectLastQuery(expected, route = 'GET /organizations') {
+  return waitFor(() =>
+    expect(Object.fromEntries(server.getRequests(route).at(-1).query)).toEqual(expected),
+  );
+}
+
+describe('the start screen', () => {
+  test('it asks for location only on request, then sends a rounded position', async () => {
+    const { device } = await openDirectory();
+    expect(device.location.promptCount).toBe(0);
+
+    await press('Показать места рядом');
+
+    await expectLastQuery({ limit: '8', lat: '51.129', lng: '71.426', sort: 'distance' });
+    expect(await screen.findByText('340 м')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ promptAnswer: 'denied' }, /Нет доступа к геолокации/],
+    [{ areServicesEnabled: false }, /Геолокация выключена/],
+    [{ position: null }, /Не удалось определить, где вы/],
+  ])('a location request that fails with %j is explained', async (location, message) => {
+    await openDirectory(location);
+
+    await press('Показать места рядом');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('the full tree opens a subcategory', async () => {
+    await openDirectory();
+
+    await press('Все');
+    await press('Показать подкатегории: Еда');
+    await press(/^Кафе/);
+
+    await expectLastQuery({ categoryId: 'cafe' });
+  });
+
+  test('an empty directory says so', async () => {
+    server.setRows('/organizations', []);
+
+    await renderApp({ url: '/directory' });
+
+    expect(await screen.findByText('Справочник пока пуст')).toBeOnTheScreen();
+  });
+
+  test('retry loads the whole screen after a server error', async () => {
+    server.fault = 'fail';
+    await renderApp({ url: '/directory' });
+    await screen.findByText('Что-то пошло не так');
+    server.fault = 'none';
+
+    await press('Повторить');
+
+    expect(await screen.findByText('Шипа')).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  test.each([
+    ['Везде', 'all'],
+    ['Название', 'name'],
+    ['Адрес', 'address'],
+    ['Категория', 'category'],
+  ])('the chip "%s" searches in mode %s while typing', async (label, mode) => {
+    await openDirectory();
+
+    await press(label);
+    await enterText(SEARCH_LABEL, ' Абая ');
+
+    await expectLastQuery({ q: 'абая', mode });
+  });
+
+  test('the previous results stay while new ones load', async () => {
+    await openDirectory();
+    await searchFor('ши');
+    server.fault = 'delay';
+
+    await enterText(SEARCH_LABEL, 'шип');
+
+    await expectLastQuery({ q: 'шип', mode: 'all' });
+    expect(screen.getByText('Шипа')).toBeOnTheScreen();
+  });
+
+  test('an outdated response does not replace a newer one', async () => {
+    const { httpClient } = await openDirectory();
+    let releaseResponse;
+    httpClient.interceptors.response.use(async (response) => {
+      if (response.config.params?.q === 'ши') await new Promise((done) => (releaseResponse = done));
+      return response;
+    });
+    await enterText(SEARCH_LABEL, 'ши');
+    await waitFor(() => expect(releaseResponse).toBeDefined());
+    server.setRows('/organizations', [buildOrganization({ id: 'tyres', name: 'Шиномонтаж' })]);
+    await searchFor('шин');
+
+    await act(async () => releaseResponse());
+
+    expect(screen.getByText('Шиномонтаж')).toBeOnTheScreen();
+    expect(screen.queryByText('Шипа')).toBeNull();
+  });
+
+  test('"nearest first" asks for the position and sorts by it', async () => {
+    await openDirectory();
+    await press('Аптеки');
+
+    await press('Сначала ближайшие');
+
+    await expectLastQuery({
+      categoryId: 'category-1',
+      lat: '51.129',
+      lng: '71.426',
+      sort: 'distance',
+    });
+  });
+
+  test('nothing found offers to remove the last tag', async () => {
+    await openDirectory();
+    await press('Теги');
+    await press('24/7');
+    await screen.findByText('Шипа');
+    server.setRows('/organizations', []);
+    await press('доставка');
+
+    await press('Убрать тег «доставка»');
+
+    expect(await screen.findByText('Шипа')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '24/7', selected: true })).toBeOnTheScreen();
+  });
+
+  test('nothing found offers to change the mode', async () => {
+    await openDirectory();
+    server.setRows('/organizations', []);
+    await press('Адрес');
+    await enterText(SEARCH_LABEL, 'шипа');
+
+    await press('Искать везде');
+
+    await expectLastQuery({ q: 'шипа', mode: 'all' });
+  });
+
+  test('Android back leaves the results for the start screen, which lists the search', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openDirectory();
+    await searchFor('аптека');
+
+    const listeners = addListener.mock.calls.map(([, listener]) => listener).reverse();
+    await act(async () => void listeners.some((listener) => listener()));
+
+    expect(await screen.findByText('Вы искали')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'аптека' })).toBeOnTheScreen();
+  });
+
+  test('the route opens the web map when no navigation app is installed', async () => {
+    const { device } = await openDirectory();
+    await press('Аптеки');
+
+    await press('Маршрут: Шипа');
+
+    expect(device.links.openedUrls).toEqual([
+      'https://www.google.com/maps/dir/?api=1&destination=51.13,71.43',
+    ]);
+  });
+});
+
+describe('offline after a restart', () => {
+  test.each([
+    ['differs', { position: { lat: 51.2, lng: 71.5 } }],
+    ['is unavailable', { areServicesEnabled: false }],
+  ])('a recent search is found when the position %s', async (_case, location) => {
+    const app = await openDirectory({ permission: 'granted' });
+    await searchFor('арман');
+    server.setRows('/organizations', [buildOrganization({ id: 'arman', name: 'Арман' })]);
+    await press('Сначала ближайшие');
+    await screen.findByText('Арман');
+    Object.assign(app.device.location, location);
+
+    await app.restart({ hasNetwork: false });
+    await press('арман');
+
+    expect(await screen.findByText('Арман')).toBeOnTheScreen();
+    expect(screen.getByText(/Нет сети/)).toBeOnTheScreen();
+  });
+
+  test('an opened category is found, and its rows appear on the map', async () => {
+    const app = await openDirectory();
+    await press('Аптеки');
+    await screen.findByText('Карта');
+
+    await app.restart({ hasNetwork: false });
+    await press('Аптеки');
+    await screen.findByText('Карта');
+    await press('Карта');
+    await press('Шипа');
+
+    expect(await screen.findByText('Аптеки · проспект Абая, 50')).toBeOnTheScreen();
+  });
+});
+
+describe('voice input', () => {
+  test('partial results fill the field while it listens', async () => {
+    const { device } = await openDirectory();
+    await press('Голосовой поиск');
+    expect(screen.getByText('Говорите…')).toBeOnTheScreen();
+
+    await act(async () => device.speech.session.sendTranscript('апте'));
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('апте');
+  });
+
+  test('"Done" stops listening', async () => {
+    const { device } = await openDirectory();
+    await press('Голосовой поиск');
+
+    await press('Готово');
+
+    expect(device.speech.session).toBeUndefined();
+  });
+
+  test('unsupported Kazakh offers to listen in Russian', async () => {
+    const { device } = await openDirectory();
+    await press('Голосовой поиск');
+    await act(async () => fireEvent.press(screen.getByText('Қазақша')));
+    expect(device.speech.session.locale).toBe('kk-KZ');
+    await act(async () => device.speech.session.end('unsupportedLanguage'));
+
+    await press('Сказать по-русски');
+
+    expect(device.speech.session.locale).toBe('ru-RU');
+  });
+
+  test.each([
+    ['noSpeech', /Не удалось расслышать/],
+    ['network', /нужен интернет/],
+    ['unavailable', /выключено или недоступно/],
+  ])('the error %s is explained', async (error, message) => {
+    const { device } = await openDirectory();
+    await press('Голосовой поиск');
+
+    await act(async () => device.speech.session.end(error));
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('the map', () => {
+  test('a pin outside the list loads its card, which calls the organization', async () => {
+    const organization = buildOrganization({ id: 'arman', name: 'Арман', phone: '103' });
+    setPins([organization]);
+    server.setReply('GET /organizations/arman', organization);
+    const { device } = await openDirectory();
+    await press('Карта');
+
+    await press('Арман');
+    await press('Позвонить');
+
+    expect(device.links.openedUrls).toEqual(['tel:103']);
+  });
+
+  test('it opens on the user when the position is known', async () => {
+    const { device } = await openDirectory({ permission: 'granted' });
+
+    await press('Карта');
+
+    expect(device.map.region).toMatchObject(device.location.position);
+    expect(screen.getByTestId('user-position')).toBeOnTheScreen();
+  });
+
+  test('organizations in one building are offered as a list', async () => {
+    setPins([buildOrganization(), buildOrganization({ id: 'arman', name: 'Арман' })]);
+    await openDirectory();
+    await press('Карта');
+
+    await press('2 места');
+
+    expect(screen.getByText('По этому адресу')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Арман' })).toBeOnTheScreen();
+  });
+
+  test('a cluster zooms in until its pins separate', async () => {
+    setPins([buildOrganization(), buildOrganization({ id: 'arman', name: 'Арман', lng: 71.432 })]);
+    await openDirectory();
+    await press('Карта');
+
+    await press('2 места');
+
+    expect(await screen.findByRole('button', { name: 'Арман' })).toBeOnTheScreen();
+    expect(screen.queryByText('По этому адресу')).toBeNull();
+  });
+
+  test('it offers the nearest result when none is in the viewport', async () => {
+    setPins([buildOrganization({ lat: 51.3, lng: 71.7 })]);
+    const { device } = await openDirectory();
+    await press('Карта');
+
+    await press('Показать ближайшее место');
+
+    expect(device.map.region).toMatchObject({ lat: 51.3, lng: 71.7 });
+  });
+
+  test('truncated pins are requested again for the viewport', async () => {
+    setPins([buildOrganization()], true);
+    const { device } = await openDirectory();
+    await press('Карта');
+
+    await act(async () => device.map.moveTo({ lat: 51, lng: 71, latDelta: 1, lngDelta: 1 }));
+
+    await expectLastQuery(
+      expect.objectContaining({ west: '70.25', east: '71.75' }),
+      'GET /organizations/pins',
+    );
+  });
+
+  test('a link with invalid coordinates shows that the page is missing', async () => {
+    await renderApp({ url: '/location?lat=91&lng=abc' });
+
+    expect(await screen.findByText('Страница не найдена')).toBeOnTheScreen();
+  });
+});
