@@ -6,6 +6,8 @@ import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useWrite } from '@/hooks/useWrite';
 import { useBlockUserMutation } from '@/services/generated';
+import { useAppSelector, useAppStore } from '@/store/hooks';
+import { selectIsSessionExpired, selectUser } from '@/store/session';
 
 export interface ReportableContent {
   kind: 'review' | 'media';
@@ -34,6 +36,16 @@ export function ContentActionsSheet({ content, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { requireSignIn } = useSignIn();
   const [pendingAction, setPendingAction] = useState<PendingAction | null>(null);
+  const store = useAppStore();
+  const user = useAppSelector(selectUser);
+
+  // The user left the sign-in that a 401 opened.
+  if (pendingAction && !user) setPendingAction(null);
+
+  function closeConfirmation(): void {
+    // After a 401 the confirmation returns when the sign-in closes.
+    if (!selectIsSessionExpired(store.getState())) setPendingAction(null);
+  }
 
   return (
     <>
@@ -57,9 +69,7 @@ export function ContentActionsSheet({ content, onClose }: Props): ReactNode {
           onSelect={(type) => requireSignIn(() => setPendingAction({ type, content }))}
         />
       )}
-      {pendingAction && (
-        <ActionConfirmation {...pendingAction} onClose={() => setPendingAction(null)} />
-      )}
+      {pendingAction && <ActionConfirmation {...pendingAction} onClose={closeConfirmation} />}
     </>
   );
 }

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
+
+/** From this screen width, an equal share of the row holds the longest label. */
+const EQUAL_TILES_MIN_WIDTH = 390;
 
 interface Props {
   icon: IconName;
@@ -16,9 +19,11 @@ interface Props {
 
 export function ActionTile({ icon, label, onPress, isPrimary }: Props): ReactNode {
   const backgroundColor = useTheme().colors[isPrimary ? 'primary' : 'primaryContainer'];
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= EQUAL_TILES_MIN_WIDTH ? 0 : 'auto';
   const color = isPrimary ? 'onPrimary' : 'primary';
   return (
-    <Touchable onPress={() => onPress()} style={[styles.tile, { backgroundColor }]}>
+    <Touchable onPress={() => onPress()} style={[styles.tile, { backgroundColor, flexBasis }]}>
       <Icon name={icon} color={color} />
       <Text variant="badge" color={color}>
         {label}
@@ -28,15 +33,15 @@ export function ActionTile({ icon, label, onPress, isPrimary }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  // A tile is at least as wide as its label, so large text wraps the row instead of a word.
   tile: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: sizes.touchTarget,
     minHeight: 64,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 1,
     borderRadius: radii.button,
   },
 });

@@ -17,11 +17,13 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
   const { userId, displayName } = user;
 
   return (
-    <Row gap={spacing.md} style={styles.row}>
-      <Avatar name={displayName} />
-      <Text weight="semibold" numberOfLines={2} style={styles.name}>
-        {displayName || t('common.unnamedUser')}
-      </Text>
+    <Row wrap style={styles.row}>
+      <Row gap={spacing.md} style={styles.identity}>
+        <Avatar name={displayName} />
+        <Text weight="semibold" numberOfLines={2} style={styles.name}>
+          {displayName || t('common.unnamedUser')}
+        </Text>
+      </Row>
       <Button
         label={t('profile.blocks.unblock')}
         variant="secondary"
@@ -38,4 +40,9 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { padding: spacing.md }, name: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end', padding: spacing.md },
+  // On a narrow phone the button wraps under the name.
+  identity: { flexGrow: 1, flexBasis: 170 },
+  name: { flex: 1 },
+});
