@@ -9,7 +9,7 @@ async function openFirstRecord(app: PreviewApp, resource: 'news' | 'events') {
   const { data } = await editor.get(`/editor/${resource}?status=published`);
   const path = `/editor/${resource}/${data.items[0].id}`;
   await app.open(path, EDITOR_EMAIL);
-  await app.waitForText('Статус…');
+  await app.waitForText(/^Статус$/);
   return { editor, path };
 }
 
@@ -59,12 +59,14 @@ defineScene('editor-event-errors', async (app) => {
 
 defineScene('editor-event-status', async (app) => {
   await openFirstRecord(app, 'events');
-  await app.press('Статус…');
+  await app.press(/^Статус$/);
 });
 
 defineScene('editor-event-pin', async (app) => {
   await app.open('/editor/events/new', EDITOR_EMAIL);
   await app.press('Отметить на карте');
+  await app.page.getByTestId('map').click();
+  await app.press('Готово');
   await scrollToText(app, 'Место');
 });
 

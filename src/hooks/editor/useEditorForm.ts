@@ -65,6 +65,10 @@ export function useEditorForm<Values extends FieldValues, Intent = void>({
       const result = await runWrite(() => save(values, baseVersion, intent), {
         successMessage,
         showError(error) {
+          if (error.code === 'version_conflict') {
+            showErrorToast(t('editor.conflict.notSaved'));
+            return true;
+          }
           const isShown = showFieldErrors(error);
           if (isShown) reportInvalidFields();
           return isShown;

@@ -23,8 +23,8 @@ export function MarkdownToolbar({
   const symbols: Record<MarkdownFormat, ReactNode> = {
     bold: <Text variant="heading">B</Text>,
     italic: (
-      <Text variant="heading" weight="regular" style={styles.italic}>
-        I
+      <Text variant="subheading" weight="regular" style={styles.italic}>
+        Aa
       </Text>
     ),
     heading: <Text variant="subheading">H2</Text>,

@@ -5,18 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { ModerationCard } from '../ModerationCard';
 import type { Author } from '../SuspensionSheet';
 
-import { Badge } from '@/components/ui/Badge';
+import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Picture } from '@/components/ui/Picture';
 import { SkeletonBlock, SkeletonLines } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ModeratedMedia } from '@/services/generated';
-import { spacing } from '@/theme';
-import { formatDuration } from '@/utils/cityTime';
 
-const PREVIEW_HEIGHT = 220;
+const PREVIEW_ASPECT_RATIO = 1.6;
 
 interface Props {
   item: ModeratedMedia;
@@ -34,22 +31,14 @@ export function MediaCard({ onOpen, onApprove, onReject, ...cardProps }: Props):
 
   const preview = item.fileUrl && (
     <Touchable aria-label={t(`editorContent.moderation.open.${item.type}`)} onPress={onOpen}>
-      <Picture url={item.thumbUrl} style={styles.preview} />
-      {item.durationSec !== null && (
-        <View style={styles.duration}>
-          <Badge icon="play" label={formatDuration(item.durationSec)} />
-        </View>
-      )}
+      <MediaThumbnail item={item} style={styles.preview} />
     </Touchable>
   );
   const footnote = item.isConverting ? (
     <Notice icon="hourglass-outline" text={t('editorContent.moderation.converting')} />
   ) : (
     item.rejectReason && (
-      <Notice
-        tone="error"
-        text={t('editorContent.moderation.rejectReason', { reason: item.rejectReason })}
-      />
+      <Notice tone="error" text={t('media.rejectReason', { reason: item.rejectReason })} />
     )
   );
 
@@ -81,7 +70,7 @@ export function MediaCard({ onOpen, onApprove, onReject, ...cardProps }: Props):
 export function MediaCardSkeleton(): ReactNode {
   return (
     <Card>
-      <SkeletonBlock height={PREVIEW_HEIGHT} radius={0} />
+      <SkeletonBlock height={220} radius={0} />
       <View style={styles.skeletonText}>
         <SkeletonLines />
       </View>
@@ -90,7 +79,6 @@ export function MediaCardSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { height: PREVIEW_HEIGHT },
-  duration: { position: 'absolute', left: spacing.md, bottom: spacing.md },
+  preview: { aspectRatio: PREVIEW_ASPECT_RATIO },
   skeletonText: { padding: 14 },
 });

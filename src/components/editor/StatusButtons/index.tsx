@@ -61,6 +61,7 @@ export function StatusButtons<Status>({
     <Row>
       <Button
         variant="secondary"
+        icon={onlyOther ? undefined : 'swap-vertical'}
         label={onlyOther ? getLabel(onlyOther.name) : t('editorContent.changeStatus')}
         onPress={onlyOther ? () => submitAction(onlyOther.name) : openSheet}
         disabled={disabled || isSubmitting}

@@ -4,30 +4,33 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { OrganizationSearchSheet } from '../OrganizationSearchSheet';
-import { PinPicker } from '../PinPicker';
 
+import { PositionPicker } from '@/components/editorDirectory/PositionPicker';
+import { LocationMap } from '@/components/map/LocationMap';
 import { CardGroup } from '@/components/ui/Card';
-import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { EventValues } from '@/hooks/editor/useEventForm';
 import type { OrganizationSummary } from '@/services/generated';
-import { selectCity } from '@/store/city';
-import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
 
 /** An event's place: free text, optionally linked to an organization or pinned on the map. */
 export function VenueFields({ form }: { form: UseFormReturn<EventValues> }): ReactNode {
   const { t } = useTranslation();
-  const { control, setValue } = form;
-  const cityCenter = useAppSelector(selectCity).center;
+  const { control, getValues, setValue } = form;
   const organization = useController({ control, name: 'organization' }).field;
   const position = useController({ control, name: 'position' }).field;
-  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [openPicker, setOpenPicker] = useState<'organization' | 'position'>();
+
+  function showPicker(picker: typeof openPicker): void {
+    Keyboard.dismiss();
+    setOpenPicker(picker);
+  }
 
   function linkOrganization({ id, name }: OrganizationSummary): void {
     organization.onChange({ id, name });
@@ -65,30 +68,39 @@ export function VenueFields({ form }: { form: UseFormReturn<EventValues> }): Rea
           <MenuRow
             icon="business-outline"
             label={t('editorContent.venue.link')}
-            onPress={() => {
-              Keyboard.dismiss();
-              setIsSearchOpen(true);
-            }}
+            onPress={() => showPicker('organization')}
           />
         )}
         {(!organization.value || position.value) && (
           <MenuRow
             icon="location-outline"
             label={t(`editorContent.venue.${position.value ? 'removePin' : 'addPin'}`)}
-            trailingIcon={position.value ? 'close' : 'add'}
-            onPress={() => position.onChange(position.value ? null : cityCenter)}
+            trailingIcon={position.value ? 'close' : 'chevron-forward'}
+            onPress={() => (position.value ? position.onChange(null) : showPicker('position'))}
           />
         )}
+        {position.value && (
+          <Touchable
+            aria-label={t('editorContent.venue.movePin')}
+            onPress={() => showPicker('position')}
+            style={styles.map}
+          >
+            <LocationMap position={position.value} />
+          </Touchable>
+        )}
       </CardGroup>
-      {position.value && (
-        <Field label={t('map.place')} hideLabel hint={t('editorContent.venue.pinHint')}>
-          <PinPicker position={position.value} onChange={position.onChange} />
-        </Field>
+      {openPicker === 'position' && (
+        <PositionPicker
+          initialPosition={position.value}
+          title={getValues('venueText').trim() || t('editorContent.venue.label')}
+          onConfirm={position.onChange}
+          onClose={() => setOpenPicker(undefined)}
+        />
       )}
-      {isSearchOpen && (
+      {openPicker === 'organization' && (
         <OrganizationSearchSheet
           onSelect={linkOrganization}
-          onClose={() => setIsSearchOpen(false)}
+          onClose={() => setOpenPicker(undefined)}
         />
       )}
     </View>
@@ -98,5 +110,6 @@ export function VenueFields({ form }: { form: UseFormReturn<EventValues> }): Rea
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   linked: { paddingLeft: 14, paddingVertical: spacing.sm },
+  map: { height: 132 },
   linkedText: { flex: 1 },
 });
