@@ -1,0 +1,51 @@
+import { createCityTime } from './cityTime';
+import { buildSchedule, countDaysUntilWeekend } from './eventSchedule';
+
+/** 13 January 2027 is a Wednesday. */
+const toInstant = (dayAndTime) => `2027-01-${dayAndTime.replace(' ', 'T')}:00+05:00`;
+
+function createClock(now = '13 12:00') {
+  return createCityTime({ utcOffsetMinutes: 300, language: 'ru', now: Date.parse(toInstant(now)) });
+}
+
+function createEvent(start, end) {
+  return { startsAt: toInstant(start), effectiveEndsAt: toInstant(end) };
+}
+
+test.each([
+  ['13 19:00', '13 21:00', 0, [0]],
+  ['14 00:00', '14 02:00', 0, [1]],
+  ['01 10:00', '31 18:00', 0, [0]],
+  ['01 10:00', '31 18:00', 3, [3]],
+  ['13 10:00', '13 12:00', 0, []],
+  ['15 23:30', '16 00:00', 3, []],
+  ['15 23:30', '16 00:01', 3, [3]],
+])(
+  'an event from %s to %s, listed from day %i, is on days %j',
+  (start, end, firstDay, expected) => {
+    const entries = buildSchedule([createEvent(start, end)], firstDay, createClock());
+
+    expect(entries.map(({ dayOffset }) => dayOffset)).toEqual(expected);
+  },
+);
+
+test('a day lists its own events before the continuing ones', () => {
+  const exhibition = createEvent('01 10:00', '31 18:00');
+  const concert = createEvent('13 19:00', '13 21:00');
+  const match = createEvent('14 15:00', '14 17:00');
+
+  expect(buildSchedule([exhibition, concert, match], 0, createClock())).toMatchObject([
+    { event: concert, isFirstOfDay: true },
+    { event: exhibition, isFirstOfDay: false },
+    { event: match, isFirstOfDay: true },
+  ]);
+});
+
+test.each([
+  ['15 23:59', 1],
+  ['16 00:00', 0],
+  ['17 23:59', 0],
+  ['18 00:00', 5],
+])('on %s the weekend is %i days away', (now, expected) => {
+  expect(countDaysUntilWeekend(createClock(now))).toBe(expected);
+});
