@@ -1,49 +1,44 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/device';
 import type { MediaPickResult, MediaSource, PickedMedia } from '@/device/mediaPicker';
-import { findExceededLimit } from '@/utils/mediaLimits';
+import { type ExceededLimit, findExceededLimit } from '@/utils/mediaLimits';
+
+type PickError = ExceededLimit | { name: 'unreadable' | 'cameraDenied'; max?: undefined };
 
 export interface MediaPickerState {
   media: PickedMedia | null;
   /** Why the last pick gave no file. The earlier `media` stays. */
-  problem: { text: string; isPermissionDenied?: boolean } | null;
+  error: PickError | null;
   isPicking: boolean;
   pickMedia: (source: MediaSource) => void;
 }
 
 /** Holds the file chosen for an upload, once it has passed the limits. */
 export function useMediaPicker(): MediaPickerState {
-  const { t } = useTranslation();
   const { mediaPicker } = useDevice();
   const [media, setMedia] = useState<PickedMedia | null>(null);
-  const [problem, setProblem] = useState<MediaPickerState['problem']>(null);
+  const [error, setError] = useState<PickError | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
-  const applyPick = useCallback(
-    async (pick: Promise<MediaPickResult>) => {
-      const result = await pick.catch(() => null);
-      if (!result) return setProblem({ text: t('media.upload.unreadable') });
-      if (result.status === 'cancelled') return;
-      if (result.status === 'denied') {
-        return setProblem({ text: t('media.upload.cameraDenied'), isPermissionDenied: true });
-      }
-      const limit = findExceededLimit(result.media);
-      if (limit) return setProblem({ text: t(`media.limits.${limit.name}`, { max: limit.max }) });
-      setMedia(result.media);
-    },
-    [t],
-  );
+  const applyPick = useCallback(async (pick: Promise<MediaPickResult>) => {
+    const result = await pick.catch(() => null);
+    if (!result) return setError({ name: 'unreadable' });
+    if (result.status === 'cancelled') return;
+    if (result.status === 'denied') return setError({ name: 'cameraDenied' });
+    const exceededLimit = findExceededLimit(result.media);
+    if (exceededLimit) setError(exceededLimit);
+    else setMedia(result.media);
+  }, []);
 
   useEffect(() => void applyPick(mediaPicker.recoverPendingPick()), [applyPick, mediaPicker]);
 
   async function pickMedia(source: MediaSource): Promise<void> {
-    setProblem(null);
+    setError(null);
     setIsPicking(true);
     await applyPick(mediaPicker.pickMedia(source));
     setIsPicking(false);
   }
 
-  return { media, problem, isPicking, pickMedia };
+  return { media, error, isPicking, pickMedia };
 }

@@ -41,6 +41,16 @@ test('a day lists its own events before the continuing ones', () => {
   ]);
 });
 
+test('a day features its first event that has a cover and is not cancelled', () => {
+  const plain = createEvent('13 19:00', '13 21:00');
+  const covered = { ...plain, coverThumbUrl: 'cover.jpg' };
+  const events = [plain, { ...covered, status: 'cancelled' }, covered, { ...covered }];
+
+  const entries = buildSchedule(events, 0, createClock());
+
+  expect(entries.map(({ isFeatured }) => isFeatured)).toEqual([false, false, true, false]);
+});
+
 test.each([
   ['15 23:59', 1],
   ['16 00:00', 0],

@@ -9,11 +9,18 @@ interface EventTimes {
   effectiveEndsAt: string;
 }
 
+interface ListedEvent extends EventTimes {
+  status: string;
+  coverThumbUrl: string | null;
+}
+
 export interface ScheduleEntry<Event> {
   event: Event;
   /** The day that lists the event, counted from today. */
   dayOffset: number;
   isFirstOfDay: boolean;
+  /** The day's first event that has a cover and is not cancelled. */
+  isFeatured: boolean;
   /** The event began before the day that lists it. */
   isContinuing: boolean;
 }
@@ -41,12 +48,12 @@ export function countDaysUntilWeekend({ now, toCityClock }: CityTime): number {
  * Groups `events`, ordered by start, into days from `firstDayOffset`. A day lists its own events
  * before the continuing ones. A cached list may hold events that have ended; they are left out.
  */
-export function buildSchedule<Event extends EventTimes>(
+export function buildSchedule<Event extends ListedEvent>(
   events: Event[],
   firstDayOffset: number,
   { now, countDaysFromToday }: CityTime,
 ): ScheduleEntry<Event>[] {
-  return events
+  const entries = events
     .filter((event) => !hasEventEnded(event, now))
     .filter((event) => countDaysFromToday(getLastInstant(event)) >= firstDayOffset)
     .map((event) => {
@@ -54,9 +61,12 @@ export function buildSchedule<Event extends EventTimes>(
       const dayOffset = Math.max(startOffset, firstDayOffset);
       return { event, dayOffset, isContinuing: startOffset < dayOffset };
     })
-    .sort((a, b) => a.dayOffset - b.dayOffset || Number(a.isContinuing) - Number(b.isContinuing))
-    .map((entry, index, entries) => ({
-      ...entry,
-      isFirstOfDay: entry.dayOffset !== entries[index - 1]?.dayOffset,
-    }));
+    .sort((a, b) => a.dayOffset - b.dayOffset || Number(a.isContinuing) - Number(b.isContinuing));
+  const featurable = entries.filter(({ event }) => event.coverThumbUrl && event.status !== 'cancelled');
+
+  return entries.map((entry, index) => ({
+    ...entry,
+    isFirstOfDay: entry.dayOffset !== entries[index - 1]?.dayOffset,
+    isFeatured: entry === featurable.find(({ dayOffset }) => dayOffset === entry.dayOffset),
+  }));
 }

@@ -52,7 +52,7 @@ export default function EventsScreen(): ReactNode {
         }
         listKey={`${period}:${category}`}
         getKey={({ event }) => event.id}
-        getItemType={({ isFirstOfDay }) => (isFirstOfDay ? 'lead' : 'row')}
+        getItemType={({ isFeatured }) => (isFeatured ? 'featured' : 'plain')}
         renderItem={(entry) => <EventCard entry={entry} />}
         skeleton={<EventListSkeleton />}
         empty={{

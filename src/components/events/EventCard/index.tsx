@@ -33,12 +33,11 @@ function DayHeading({ dayOffset }: { dayOffset: number }): ReactNode {
   );
 }
 
-/** A day's first event carries the day's heading and shows its cover across the card. */
+/** A day's first event carries the day's heading, and its featured event shows a cover. */
 export function EventCard({ entry }: { entry: ScheduleEntry<EventSummary> }): ReactNode {
   const { t } = useTranslation();
-  const { event, dayOffset, isFirstOfDay } = entry;
+  const { event, dayOffset, isFirstOfDay, isFeatured } = entry;
   const isCancelled = event.status === 'cancelled';
-  const hasCover = isFirstOfDay && !isCancelled && !!event.coverThumbUrl;
   const tile = EVENT_CATEGORY_TILES[event.category];
 
   return (
@@ -46,9 +45,9 @@ export function EventCard({ entry }: { entry: ScheduleEntry<EventSummary> }): Re
       {isFirstOfDay && <DayHeading dayOffset={dayOffset} />}
       <Touchable onPress={() => router.push(`/events/${event.id}`)}>
         <Card>
-          {hasCover && <Picture url={event.coverThumbUrl} style={styles.cover} />}
+          {isFeatured && <Picture url={event.coverThumbUrl} style={styles.cover} />}
           <View style={styles.body}>
-            {!hasCover && (
+            {!isFeatured && (
               <IconTile icon={tile.icon} hue={isCancelled ? 'slate' : tile.hue} size={TILE_SIZE} />
             )}
             <View style={styles.text}>

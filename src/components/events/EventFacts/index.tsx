@@ -82,7 +82,7 @@ export function EventFacts({ event }: { event: EventDetail }): ReactNode {
       {organizationId && organizationName && (
         <Fact
           icon="business-outline"
-          title={organizationName}
+          title={organizationName === venueText ? t('events.aboutVenue') : organizationName}
           note={t('events.openOrganization')}
           onPress={() => router.push(`/organizations/${organizationId}`)}
         />

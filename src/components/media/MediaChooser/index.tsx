@@ -39,7 +39,7 @@ export function MediaChooser({ picker }: { picker: MediaPickerState }): ReactNod
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { links } = useDevice();
-  const { media, problem, isPicking, pickMedia } = picker;
+  const { media, error, isPicking, pickMedia } = picker;
   const settingsAction = { label: t('common.openSettings'), onPress: links.openSettings };
 
   return (
@@ -61,7 +61,7 @@ export function MediaChooser({ picker }: { picker: MediaPickerState }): ReactNod
             {t('media.upload.prompt')}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">
-            {t('media.limits.summary', {
+            {t('media.upload.limits', {
               photoMegabytes: MAX_PHOTO_MEGABYTES,
               videoMegabytes: MAX_VIDEO_MEGABYTES,
               videoSeconds: MAX_VIDEO_SECONDS,
@@ -84,12 +84,12 @@ export function MediaChooser({ picker }: { picker: MediaPickerState }): ReactNod
           </Touchable>
         ))}
       </View>
-      {problem && (
+      {error && (
         <Notice
           tone="error"
           icon="alert-circle-outline"
-          text={problem.text}
-          action={problem.isPermissionDenied ? settingsAction : undefined}
+          text={t(`media.upload.errors.${error.name}`, { max: error.max })}
+          action={error.name === 'cameraDenied' ? settingsAction : undefined}
         />
       )}
     </View>

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ViewerPage } from '../ViewerPage';
@@ -16,7 +16,9 @@ interface Props {
 
 /** Full-screen pages that swipe sideways. A zoomed page keeps the swipe for itself. */
 export function MediaPager({ query, index, onSwipe }: Props): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
+  // On some Android versions the window's height leaves out the system bars.
+  const { height } = useSafeAreaFrame();
   const isFocused = useIsFocused();
   const [zoomedId, setZoomedId] = useState<string | null>(null);
   const list = useRef<FlatList>(null);
