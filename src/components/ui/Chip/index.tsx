@@ -9,7 +9,6 @@ import { useDevice } from '@/device';
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, radii, sizes, spacing } from '@/theme';
 
-
 type ChipColors = Record<'background' | 'border' | 'content', ColorName>;
 
 const PALETTES = {
@@ -37,6 +36,8 @@ interface Props {
   trailingIcon?: IconName;
   /** The ground that the chip stands on. */
   on?: keyof typeof PALETTES;
+  /** Shares the width of a compact `ChipRow` with the other chips. */
+  compact?: boolean;
 }
 
 export function Chip({
@@ -46,6 +47,7 @@ export function Chip({
   icon,
   trailingIcon,
   on = 'page',
+  compact,
 }: Props): ReactNode {
   const { colors } = useTheme();
   const { haptics } = useDevice();
@@ -58,10 +60,19 @@ export function Chip({
         haptics.playSelection();
         onPress();
       }}
-      style={[styles.chip, { backgroundColor: colors[background], borderColor: colors[border] }]}
+      style={[
+        styles.chip,
+        compact && styles.compactChip,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+      ]}
     >
       {icon && <Icon name={icon} size={16} color={content} />}
-      <Text weight="semibold" color={content} numberOfLines={1} style={styles.label}>
+      <Text
+        weight="semibold"
+        color={content}
+        numberOfLines={1}
+        style={[styles.label, compact && styles.compactLabel]}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={16} color={content} />}
@@ -70,14 +81,17 @@ export function Chip({
 }
 
 /** Scrolls chips sideways from edge to edge of a parent that has the screen's gutter. */
-export function ChipRow({ children }: PropsWithChildren): ReactNode {
+export function ChipRow({
+  compact,
+  children,
+}: PropsWithChildren<{ compact?: boolean }>): ReactNode {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
-      contentContainerStyle={styles.rowContent}
+      contentContainerStyle={[styles.rowContent, compact && styles.compactRowContent]}
     >
       {children}
     </ScrollView>
@@ -95,6 +109,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 1,
   },
+  compactChip: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  compactLabel: { fontSize: 13 },
+  compactRowContent: { flexGrow: 1, gap: spacing.xs },
   label: { fontSize: 14, flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -HIT_SLOP },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: HIT_SLOP },
