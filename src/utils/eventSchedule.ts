@@ -62,7 +62,9 @@ export function buildSchedule<Event extends ListedEvent>(
       return { event, dayOffset, isContinuing: startOffset < dayOffset };
     })
     .sort((a, b) => a.dayOffset - b.dayOffset || Number(a.isContinuing) - Number(b.isContinuing));
-  const featurable = entries.filter(({ event }) => event.coverThumbUrl && event.status !== 'cancelled');
+  const featurable = entries.filter(
+    ({ event }) => event.coverThumbUrl && event.status !== 'cancelled',
+  );
 
   return entries.map((entry, index) => ({
     ...entry,
