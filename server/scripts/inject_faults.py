@@ -117,7 +117,7 @@ async def run_scenario(directory: Path, round_count: int, seed: int) -> list[str
 
 
 def check_fault_tolerance(
-    rounds: Annotated[int, typer.Option(min=1, max=5, help="Repeats of every fault.")] = 1,
+    rounds: Annotated[int, typer.Option(min=1, max=3, help="Repeats of every fault.")] = 1,
     seed: Annotated[int, typer.Option(help="Seed of the workload.")] = 1,
 ) -> None:
     """Exit with status 1 if a write was lost, a rating is off or a file is orphaned."""

@@ -55,6 +55,14 @@ async def test_log_holds_no_query_string_token_code_or_email(apis, services):
     assert [secret for secret in secrets if secret in str(entries)] == []
 
 
+async def test_line_separator_in_a_path_does_not_split_a_log_line(apis):
+    async with httpx.AsyncClient(base_url=apis[1].url, timeout=30) as client:
+        await client.get("/first%E2%80%A8second")
+    await wait_until(lambda: "second" in apis[1].read_log())
+
+    assert list_events(apis[1])[-1] == "request"
+
+
 @pytest.mark.usefixtures("runtime")
 async def test_rate_limit_holds_across_processes(apis):
     async with httpx.AsyncClient(timeout=30) as client:

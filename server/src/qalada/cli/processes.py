@@ -21,6 +21,8 @@ from qalada.runtime import Runtime, create_integrations
 from qalada.worker import run_worker
 
 GRACEFUL_SHUTDOWN_SECONDS = 30
+# Longer than the idle timeout of clients and load balancers, so that they close first.
+KEEP_ALIVE_SECONDS = 75
 # /live ignores what clients send.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
@@ -59,6 +61,7 @@ def serve_api(
         # The application reads forwarded headers itself, from TRUSTED_PROXIES only.
         proxy_headers=False,
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
 

@@ -29,7 +29,7 @@ def configure_logging() -> None:
         structlog.processors.format_exc_info,
         redact_email_addresses,
     ]
-    renderer = structlog.processors.JSONRenderer(ensure_ascii=False)
+    renderer = structlog.processors.JSONRenderer()
     structlog.configure(
         processors=[*processors, renderer],
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
