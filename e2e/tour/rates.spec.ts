@@ -33,6 +33,16 @@ defineScene('rates-offices-nearest-offline', async (app) => {
   await app.waitForText(/Нет сети/);
 });
 
+defineScene('rates-offices-long-text', async (app) => {
+  const { data } = await app.api.guest.get('/rates/offices');
+  const staleAt = new Date(Date.now() - 1000).toISOString();
+  const name = 'Обменный пункт товарищества «Сарыарка Финанс Групп Астана» № 12';
+  const office = { ...data.items[1], name, staleAt, updatedAt: '2026-12-28T09:00:00Z' };
+  await app.overrideResponse(/^\/rates\/offices/, { items: [office, data.items[0]] });
+  await openOffices(app);
+  await app.enterText('Сумма в USD', '999 999 999,99');
+});
+
 defineScene('rates-offices-loading', async (app) => {
   await app.overrideResponse(/^\/rates\/offices/);
   await app.open('/rates');
@@ -93,6 +103,14 @@ defineScene('alerts-list', async (app) => {
   await saveAlerts(app);
   await app.open('/my/alerts', ALERT_OWNER_EMAIL);
   await app.waitForText('USD/KZT');
+});
+
+defineScene('alerts-delete', async (app) => {
+  await saveAlerts(app);
+  await app.open('/my/alerts', ALERT_OWNER_EMAIL);
+  await app.press(/USD\/KZT/);
+  await app.press('Удалить уведомление');
+  await app.waitForText('Удалить уведомление?');
 });
 
 defineScene('alerts-empty', async (app) => {

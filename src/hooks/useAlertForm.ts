@@ -56,10 +56,7 @@ export function useAlertForm(
     values,
     thresholdPct,
     status,
-    changeValues(changes) {
-      setValues({ ...values, ...changes });
-      if (status === 'undeliverable') setStatus('editing');
-    },
+    changeValues: (changes) => setValues({ ...values, ...changes }),
     submit: () => requireSignIn(() => void saveValues()),
   };
 }

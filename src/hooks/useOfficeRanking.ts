@@ -46,7 +46,7 @@ export function useOfficeRanking({ isOpenOnly, origin }: RankingOptions): Office
   const query = useCachedQuery(api.endpoints.listOfficeRates, { currency, sort: SORTS[side] });
   const items = query.data?.items;
   const isOutdated = isRankingOutdated(items ?? [], now);
-  useRankingPrefetch(items !== undefined);
+  useRankingPrefetch(query.fetchedAt);
 
   useEffect(() => {
     if (isOutdated) dispatch(api.util.invalidateTags(['officeRates']));
@@ -75,15 +75,15 @@ export function useOfficeRanking({ isOpenOnly, origin }: RankingOptions): Office
 }
 
 /** Stores every currency and side, so that switching between them is instant and works offline. */
-function useRankingPrefetch(isEnabled: boolean): void {
+function useRankingPrefetch(fetchedAt: number | undefined): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!fetchedAt) return;
     for (const currency of OFFICE_CURRENCIES) {
       for (const side of RATE_SIDES) {
         const args = { currency, sort: SORTS[side] };
         void dispatch(prefetchResponse(api.endpoints.listOfficeRates, args, PREFETCH_MAX_AGE_MS));
       }
     }
-  }, [dispatch, isEnabled]);
+  }, [dispatch, fetchedAt]);
 }

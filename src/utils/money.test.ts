@@ -9,6 +9,7 @@ import {
   convertToTenge,
   formatAmount,
   formatChangePct,
+  getSeriesTrend,
 } from './money';
 
 // The properties compare with integer arithmetic: amounts in hundredths, rates in ten-thousandths.
@@ -76,6 +77,14 @@ test('a formatted amount is read back unchanged', () => {
       expect(parseDecimalInput(formatAmount(amount))).toBe(parseDecimalInput(amount));
     }),
   );
+});
+
+test.each([
+  [['9.50', '20.00', '10.00'], 'up'],
+  [['10.00', '5.00', '9.50'], 'down'],
+  [['10.0', '10.00'], 'flat'],
+])('the series %j has the trend %s', (values, expected) => {
+  expect(getSeriesTrend(values)).toBe(expected);
 });
 
 test('1% of 470.50 is 4.71', () => {

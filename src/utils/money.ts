@@ -45,6 +45,11 @@ export function getTrend(change: string | null | undefined): Trend {
   return sign > 0 ? 'up' : 'down';
 }
 
+/** The direction from the first of `values` to the last. */
+export function getSeriesTrend(values: string[]): Trend {
+  return getTrend(new Money(values.at(-1) ?? 0).minus(values[0] ?? 0).toFixed());
+}
+
 /** "469,90", or up to four decimals if `rate` has them. */
 export function formatRate(rate: string): string {
   return formatDecimal(rate, 2, 4);

@@ -236,7 +236,7 @@ describe('the National Bank', () => {
     await press(/Курс Нацбанка на 8 ноября/);
 
     expect(
-      await screen.findByText(/^Установлен в пятницу, 6 ноября.*действует на 8 ноября/),
+      await screen.findByText(/^Установлен в пятницу, 6 ноября.*Действует на 8 ноября/),
     ).toBeOnTheScreen();
   });
 

@@ -41,6 +41,15 @@ export function AlertSheet({ draft, collection, onClose }: Props): ReactNode {
     if (await collection.deleteAlert(draft.id)) onClose();
   }
 
+  if (status === 'undeliverable') {
+    return (
+      <Sheet isOpen onClose={onClose} title={t('alerts.saved')}>
+        <PushNotice {...collection.pushDelivery} />
+        <Button label={t('common.done')} onPress={onClose} />
+      </Sheet>
+    );
+  }
+
   return (
     <>
       <Sheet isOpen onClose={onClose}>
@@ -63,42 +72,32 @@ export function AlertSheet({ draft, collection, onClose }: Props): ReactNode {
           value={values.window}
           onChange={(window) => form.changeValues({ window })}
         />
-        {status === 'undeliverable' ? (
-          <>
-            <Notice tone="success" icon="checkmark-circle-outline" text={t('alerts.saved')} />
-            <PushNotice {...collection.pushDelivery} />
-            <Button label={t('common.done')} onPress={onClose} />
-          </>
-        ) : (
-          <>
-            {thresholdPct !== null && (
-              <AlertExplanation {...draft} {...values} thresholdPct={thresholdPct} />
-            )}
-            {replacedAlert && replacedAlert.id !== draft.id && (
-              <Notice
-                tone="warning"
-                text={t('alerts.replaces', {
-                  threshold: formatThreshold(replacedAlert.thresholdPct),
-                })}
-              />
-            )}
-            <View style={styles.actions}>
-              <Button
-                label={t('common.save')}
-                disabled={thresholdPct === null}
-                isBusy={status === 'saving'}
-                onPress={form.submit}
-              />
-              {isStored && (
-                <Button
-                  label={t('alerts.delete.action')}
-                  variant="dangerText"
-                  onPress={() => setIsConfirmingDeletion(true)}
-                />
-              )}
-            </View>
-          </>
+        {thresholdPct !== null && (
+          <AlertExplanation {...draft} {...values} thresholdPct={thresholdPct} />
         )}
+        {replacedAlert && replacedAlert.id !== draft.id && (
+          <Notice
+            tone="warning"
+            text={t('alerts.replaces', {
+              threshold: formatThreshold(replacedAlert.thresholdPct),
+            })}
+          />
+        )}
+        <View style={styles.actions}>
+          <Button
+            label={t('common.save')}
+            disabled={thresholdPct === null}
+            isBusy={status === 'saving'}
+            onPress={form.submit}
+          />
+          {isStored && (
+            <Button
+              label={t('alerts.delete.action')}
+              variant="dangerText"
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )}
+        </View>
       </Sheet>
       <ConfirmSheet
         isOpen={isConfirmingDeletion}

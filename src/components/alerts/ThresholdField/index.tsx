@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
+import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { useStyles } from '@/hooks/useTheme';
 import { formatThreshold, parseThreshold, stepThreshold, THRESHOLD_PCT } from '@/services/alerts';
 import { radii, sizes, spacing, type Theme, typography } from '@/theme';
@@ -43,15 +44,21 @@ export function ThresholdField({ text, onChangeText }: Props): ReactNode {
             disabled={thresholdPct === THRESHOLD_PCT.min}
             onPress={() => handleStep(-1)}
           />
-          <Input
-            aria-label={label}
-            value={text}
-            onChangeText={onChangeText}
-            keyboardType="decimal-pad"
-            maxLength={5}
-            selectTextOnFocus
-            style={[styles.input, thresholdPct === null && styles.invalid]}
-          />
+          <Row style={[styles.box, thresholdPct === null && styles.invalid]}>
+            <Input
+              aria-label={label}
+              value={text}
+              onChangeText={onChangeText}
+              keyboardType="decimal-pad"
+              returnKeyType="done"
+              maxLength={5}
+              selectTextOnFocus
+              style={styles.input}
+            />
+            <Text variant="heading" color="textSecondary" aria-hidden>
+              %
+            </Text>
+          </Row>
           <IconButton
             icon="add"
             variant="muted"
@@ -61,7 +68,7 @@ export function ThresholdField({ text, onChangeText }: Props): ReactNode {
           />
         </Row>
       </Field>
-      <Row gap={0} wrap style={styles.presets}>
+      <ChipRow>
         {PRESETS_PCT.map((preset) => (
           <Chip
             key={preset}
@@ -70,26 +77,31 @@ export function ThresholdField({ text, onChangeText }: Props): ReactNode {
             onPress={() => onChangeText(formatThreshold(preset))}
           />
         ))}
-      </Row>
+      </ChipRow>
     </>
   );
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
+    // The larger left padding offsets the percent sign, which centres the number.
+    box: {
+      flex: 1,
+      paddingLeft: 40,
+      paddingRight: spacing.md,
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      borderRadius: radii.field,
+    },
     input: {
       flex: 1,
       minWidth: 0,
       minHeight: sizes.button,
       paddingVertical: 0,
-      borderWidth: 1.5,
-      borderColor: colors.border,
-      borderRadius: radii.field,
       fontFamily: typography.title.fontFamily,
       fontSize: typography.title.fontSize,
       textAlign: 'center',
     },
     invalid: { borderColor: colors.error },
-    presets: { justifyContent: 'space-between' },
   });
 }

@@ -7,6 +7,7 @@ import { RateCells } from '../RateCells';
 
 import { OpenStatusText } from '@/components/organizations/OpenStatusText';
 import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -26,7 +27,7 @@ import {
   getTrend,
 } from '@/utils/money';
 
-/** On a narrower window, the name takes a line of its own above the rates. */
+/** On a narrower window, the name and the address take the full width above the rates. */
 const MIN_WIDTH_WITH_INLINE_NAME = 360;
 
 interface Props {
@@ -42,10 +43,16 @@ export function OfficeRow({ office, ranking: { side, bestOffice, bestRates } }: 
   const isBest = office.organizationId === bestOffice?.organizationId;
   const isNarrow = width / fontScale < MIN_WIDTH_WITH_INLINE_NAME;
   const formatUpdate = countDaysFromToday(office.updatedAt) === 0 ? formatTime : formatDateTime;
-  const name = (
-    <Text variant="subheading" numberOfLines={2}>
-      {office.name}
-    </Text>
+  const updateTime = formatUpdate(office.updatedAt);
+  const heading = (
+    <View>
+      <Text variant="subheading" numberOfLines={2}>
+        {office.name}
+      </Text>
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {[distanceText, office.address].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
   );
 
   return (
@@ -53,13 +60,10 @@ export function OfficeRow({ office, ranking: { side, bestOffice, bestRates } }: 
       onPress={() => router.push(`/organizations/${office.organizationId}`)}
       style={styles.row}
     >
-      {isNarrow && name}
+      {isNarrow && heading}
       <Row>
         <View style={styles.details}>
-          {!isNarrow && name}
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {[distanceText, office.address].filter(Boolean).join(' · ')}
-          </Text>
+          {!isNarrow && heading}
           <OpenStatusText status={office.openStatus} />
         </View>
         <RateCells rate={office} highlightedSide={isBest ? side : undefined} />
@@ -67,9 +71,16 @@ export function OfficeRow({ office, ranking: { side, bestOffice, bestRates } }: 
       <Row wrap>
         {isBest && <Badge tone="accent" label={t('rates.offices.best')} />}
         {isRateStale(office, now) && <Badge tone="warning" label={t('rates.stale')} />}
-        <Text variant="caption" color="textSecondary">
-          {formatUpdate(office.updatedAt)}
-        </Text>
+        <Row gap={3}>
+          <Icon name="sync-outline" size={13} color="textSecondary" />
+          <Text
+            variant="caption"
+            color="textSecondary"
+            aria-label={t('rates.offices.updated', { time: updateTime })}
+          >
+            {updateTime}
+          </Text>
+        </Row>
         <OfficeTotal rate={office[side]} bestRate={bestRates[side]} />
       </Row>
     </Touchable>

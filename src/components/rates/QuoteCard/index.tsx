@@ -16,11 +16,11 @@ import type { Quote } from '@/services/generated';
 import { formatQuotePrice } from '@/services/quotes';
 import { radii, spacing, type Theme } from '@/theme';
 import { scaleToFrame } from '@/utils/chart';
-import { getTrend } from '@/utils/money';
+import { getSeriesTrend } from '@/utils/money';
 
 const SPARKLINE_FRAME = { width: 64, height: 36, inset: 2 };
 /** On a narrower window, the tile gives its space to the name and the price. */
-const MIN_WIDTH_WITH_TILE = 375;
+const MIN_WIDTH_WITH_TILE = 385;
 
 interface Props {
   quote: Quote;
@@ -53,7 +53,7 @@ export function QuoteCard({ quote, showsTime }: Props): ReactNode {
         <Svg width={SPARKLINE_FRAME.width} height={SPARKLINE_FRAME.height}>
           <TrendLine
             points={scaleToFrame(samples, SPARKLINE_FRAME)}
-            trend={getTrend(quote.changePct)}
+            trend={getSeriesTrend(quote.sparkline)}
             bottom={SPARKLINE_FRAME.height}
             strokeWidth={1.5}
           />
@@ -80,6 +80,6 @@ function createStyles({ colors }: Theme) {
       backgroundColor: colors.surface,
     },
     names: { flex: 1 },
-    values: { minWidth: 92, alignItems: 'flex-end', gap: spacing.xs },
+    values: { minWidth: 100, alignItems: 'flex-end', gap: spacing.xs },
   });
 }

@@ -102,5 +102,5 @@ function Statistic({ label, value }: { label: string; value?: string | null }): 
 const styles = StyleSheet.create({
   chartCard: { gap: spacing.md },
   statistics: { alignItems: 'stretch' },
-  statistic: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.md },
+  statistic: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10, paddingVertical: spacing.md },
 });
