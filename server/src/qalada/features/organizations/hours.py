@@ -4,9 +4,10 @@ from bisect import bisect_right
 from collections.abc import Iterable, Sequence
 from datetime import UTC, datetime, timedelta, tzinfo
 from enum import StrEnum
+from functools import lru_cache
 from typing import Self
 
-from pydantic import Field, model_validator
+from pydantic import ConfigDict, Field, model_validator
 
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
@@ -44,8 +45,23 @@ class OpenState(StrEnum):
 class OpenStatus(ResponseModel):
     """`changesAt` is null when the hours are unknown or round the clock."""
 
+    model_config = ConfigDict(frozen=True)
+
     state: OpenState
     changes_at: datetime | None
+
+
+UNKNOWN_HOURS = OpenStatus(state=OpenState.UNKNOWN, changes_at=None)
+ALWAYS_OPEN = OpenStatus(state=OpenState.OPEN, changes_at=None)
+
+
+# The thousands of rows on a map share a few dozen statuses.
+@lru_cache(maxsize=1024)
+def create_open_status(week_start: datetime, change_minute: int, *, is_open: bool) -> OpenStatus:
+    return OpenStatus(
+        state=OpenState.OPEN if is_open else OpenState.CLOSED,
+        changes_at=week_start + timedelta(minutes=change_minute),
+    )
 
 
 def parse_day_minute(time: str) -> int:
@@ -88,9 +104,9 @@ class WeekTime:
     def get_open_status(self, open_bounds: Sequence[int]) -> OpenStatus:
         """Return the status for a value of `Organization.open_bounds`."""
         if not open_bounds:
-            return OpenStatus(state=OpenState.UNKNOWN, changes_at=None)
+            return UNKNOWN_HOURS
         if open_bounds[0] == 0 and open_bounds[1] == MINUTES_PER_WEEK:
-            return OpenStatus(state=OpenState.OPEN, changes_at=None)
+            return ALWAYS_OPEN
 
         index = bisect_right(open_bounds, self.minute)
         if index == len(open_bounds):
@@ -99,7 +115,4 @@ class WeekTime:
             change_minute = MINUTES_PER_WEEK + open_bounds[1]
         else:
             change_minute = open_bounds[index]
-        return OpenStatus(
-            state=OpenState.OPEN if index % 2 else OpenState.CLOSED,
-            changes_at=self.week_start + timedelta(minutes=change_minute),
-        )
+        return create_open_status(self.week_start, change_minute, is_open=index % 2 == 1)

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Text, any_, bindparam, func, select
+from sqlalchemy import Text, any_, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -19,8 +19,11 @@ MAX_TYPO_CANDIDATE_COUNT = 40
 # Counting further would cost much and seldom change the choice.
 MAX_MATCH_COUNT = 100
 
+# The driver and the planner both spend time on each element of an array parameter, and there
+# are thousands. They see one string instead.
+LOOKUPS = select(func.string_to_array(bindparam("words", type_=Text), " ")).scalar_subquery()
 KNOWN_WORDS_STATEMENT = select(VocabularyWord.word).where(
-    VocabularyWord.word == any_(bindparam("words", type_=ARRAY(Text)))
+    VocabularyWord.word == any_(cast(LOOKUPS, ARRAY(Text)))
 )
 CANDIDATES = (
     func.unnest(bindparam("tsqueries", type_=ARRAY(Text)))
@@ -86,7 +89,7 @@ async def find_typo_candidates(connection: AsyncConnection, words: Sequence[str]
         for word in edits_by_word
     }
     lookups = set(words).union(*edits_by_word.values(), *stem_edits_by_word.values())
-    known_words = set(await connection.scalars(KNOWN_WORDS_STATEMENT, {"words": list(lookups)}))
+    known_words = set(await connection.scalars(KNOWN_WORDS_STATEMENT, {"words": " ".join(lookups)}))
 
     candidates = []
     # An unknown word is the likelier typo.

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Annotated
 
 from fastapi import APIRouter, Query
@@ -5,6 +6,9 @@ from fastapi import APIRouter, Query
 from qalada.features.search import service
 from qalada.features.search.schemas import PinPage, PinQuery, SearchPage, SearchQuery
 from qalada.runtime import CurrentRuntime
+
+# The rows of a full response take about 6 MB, and building more at once is no faster.
+PIN_REQUEST_SLOTS = asyncio.Semaphore(2)
 
 router = APIRouter(prefix="/organizations", tags=["organizations"])
 
@@ -19,5 +23,5 @@ async def search_organizations(
 
 @router.get("/pins")
 async def list_pins(query: Annotated[PinQuery, Query()], runtime: CurrentRuntime) -> PinPage:
-    async with runtime.database.connect() as connection:
+    async with PIN_REQUEST_SLOTS, runtime.database.connect() as connection:
         return await service.list_pins(connection, runtime, query)

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -5,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from qalada.core.pagination import Page, PageQuery
-from qalada.core.schemas import Latitude, Longitude, RequestModel, ResponseModel
+from qalada.core.schemas import Latitude, Longitude, RequestModel
 from qalada.features.organizations.hours import OpenStatus
 from qalada.features.organizations.schemas import OrganizationSummary
 from qalada.features.search.text_query import SearchMode, SearchText
@@ -45,7 +46,9 @@ class PinQuery(SearchFilters):
     east: Longitude = 180
 
 
-class Pin(ResponseModel):
+# A response holds thousands, and a model is several times larger and slower to create.
+@dataclass(slots=True)
+class Pin:
     id: UUID
     name: str
     lat: float

@@ -11,9 +11,11 @@ from qalada.core.language import Message
 from qalada.core.pagination import decode_cursor, encode_cursor
 from qalada.features.organizations.hours import WeekTime
 from qalada.features.organizations.service import add_computed_fields, get_week_time
+from qalada.features.search.branches import FilterShape, Order, Tier
 from qalada.features.search.corrections import find_correction
 from qalada.features.search.projection import compute_mercator_y
 from qalada.features.search.schemas import (
+    Pin,
     PinPage,
     PinQuery,
     SearchFilters,
@@ -21,13 +23,7 @@ from qalada.features.search.schemas import (
     SearchQuery,
     SearchSort,
 )
-from qalada.features.search.statements import (
-    FilterShape,
-    Order,
-    Tier,
-    build_pin_statement,
-    build_search_statement,
-)
+from qalada.features.search.statements import build_pin_statement, build_search_statement
 from qalada.features.search.text_query import parse_text_query
 from qalada.runtime import Runtime
 
@@ -84,11 +80,11 @@ async def list_pins(connection: AsyncConnection, runtime: Runtime, query: PinQue
     statement = build_pin_statement(get_filter_shape(query))
     rows, corrected_query = await fetch_rows(connection, statement, parameters, query, week_time)
     items = [
-        row._asdict() | {"open_status": week_time.get_open_status(row.open_bounds)}
-        for row in rows[:MAX_PIN_COUNT]
+        Pin(pin_id, name, lat, lng, icon, week_time.get_open_status(open_bounds))
+        for pin_id, name, lat, lng, icon, open_bounds in rows[:MAX_PIN_COUNT]
     ]
-    return PinPage.model_validate(
-        {"items": items, "truncated": len(rows) > MAX_PIN_COUNT, "corrected_query": corrected_query}
+    return PinPage(
+        items=items, truncated=len(rows) > MAX_PIN_COUNT, corrected_query=corrected_query
     )
 
 
