@@ -69,15 +69,22 @@ class Geocoder:
     async def find_locations(self, connection: AsyncConnection, address: str) -> list[Location]:
         """Return the locations that `address` may refer to, best first."""
         matches = self.street_index.find_matches(parse_address(address[:MAX_ADDRESS_LENGTH]))
-        for match in matches:
-            if match.street not in self.houses_by_street:
-                rows = await connection.execute(
-                    select(Address.house, Address.lat, Address.lng)
-                    .where(Address.street == match.street)
-                    .order_by(Address.house)
-                )
-                self.houses_by_street[match.street] = [House.parse(*row) for row in rows]
+        new_streets = {match.street for match in matches} - self.houses_by_street.keys()
+        if new_streets:
+            self.houses_by_street |= await load_houses(connection, new_streets)
         return rank_locations(matches, self.houses_by_street)[:MAX_CANDIDATE_COUNT]
+
+
+async def load_houses(connection: AsyncConnection, streets: set[str]) -> dict[str, list[House]]:
+    rows = await connection.execute(
+        select(Address.street, Address.house, Address.lat, Address.lng)
+        .where(Address.street.in_(streets))
+        .order_by(Address.house)
+    )
+    houses_by_street: dict[str, list[House]] = {street: [] for street in streets}
+    for street, house, lat, lng in rows:
+        houses_by_street[street].append(House.parse(house, lat, lng))
+    return houses_by_street
 
 
 async def load_geocoder(connection: AsyncConnection) -> Geocoder:
