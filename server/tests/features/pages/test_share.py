@@ -1,5 +1,5 @@
 from html.parser import HTMLParser
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
@@ -107,7 +107,7 @@ async def test_draft_is_not_found(editor, kind, create):
     assert (await editor.get(f"/share/{kind}/{item['id']}")).status_code == 404
 
 
-@pytest.mark.parametrize("path", [f"news/{uuid4()}", "news/truncated", f"users/{uuid4()}"])
+@pytest.mark.parametrize("path", [f"news/{UUID(int=1)}", "news/truncated", f"users/{UUID(int=1)}"])
 async def test_broken_link_gets_a_page(guest, path):
     response = await guest.get(f"/share/{path}")
 
