@@ -7,7 +7,7 @@ const HIDDEN_FEATURES = [
 ];
 
 const DARK_FEATURE_COLORS = [
-  ['all', 'geometry', darkColors.surface],
+  ['all', 'geometry', darkColors.background],
   ['all', 'labels.text.fill', darkColors.textSecondary],
   ['all', 'labels.text.stroke', darkColors.background],
   ['landscape.man_made', 'geometry.stroke', darkColors.selection],

@@ -10,12 +10,14 @@ export function measureDistance(from: Coordinates, to: Coordinates): number {
   return getDistance({ lat: from.lat, lng: from.lng }, { lat: to.lat, lng: to.lng });
 }
 
-export function findNearest<Place extends Coordinates>(
-  from: Coordinates,
+export function sortByDistance<Place extends Coordinates>(
   places: Place[],
-): Place | undefined {
-  const distances = places.map((place) => measureDistance(from, place));
-  return places[distances.indexOf(Math.min(...distances))];
+  from: Coordinates,
+): Place[] {
+  return places
+    .map((place) => ({ place, meters: measureDistance(from, place) }))
+    .sort((first, second) => first.meters - second.meters)
+    .map(({ place }) => place);
 }
 
 /** "650 м", "1,2 км" or "15 км". The units are the same in Russian and Kazakh. */

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
+import * as categoryTileModule from '@/components/organizations/CategoryTile';
 import { createFakeDevice } from '@dev/device';
 import { enterText, press } from '@test/actions';
 import { buildCategory, buildOrganization } from '@test/factories/organizations';
@@ -145,6 +146,20 @@ describe('search', () => {
 
     expect(screen.getByText('Шиномонтаж')).toBeOnTheScreen();
     expect(screen.queryByText('Шипа')).toBeNull();
+  });
+
+  test('typing renders only the rows that changed', async () => {
+    const renderTile = jest.spyOn(categoryTileModule, 'CategoryTile');
+    await openDirectory();
+    await searchFor('ш');
+    const cafe = buildOrganization({ id: 'cafe', name: 'Шие', icon: 'cafe' });
+    server.setRows('/organizations', [buildOrganization(), cafe]);
+    renderTile.mockClear();
+
+    await enterText(SEARCH_LABEL, 'ши');
+    await screen.findByText('Шие');
+
+    expect(renderTile.mock.calls.map(([{ icon }]) => icon)).toEqual(['cafe']);
   });
 
   test('"nearest first" asks for the position and sorts by it', async () => {

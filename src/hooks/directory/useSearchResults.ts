@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { useOpenStatusRefresh } from '../useOpenStatusRefresh';
 import { type ListState, usePagedQuery } from '../usePagedQuery';
 import { useUserPosition } from '../useUserPosition';
@@ -7,13 +9,14 @@ import type { OrganizationSummary, SearchSort } from '@/services/generated';
 import { selectIsOnline } from '@/store/connectivity';
 import { useAppSelector } from '@/store/hooks';
 import { haveSameLabel, selectRecentSearches } from '@/store/searchHistory';
+import { sortByDistance } from '@/utils/distance';
 
 export interface SearchResults extends ListState<OrganizationSummary> {
   correctedQuery: string | undefined;
 }
 
 export function useSearchResults(criteria: SearchCriteria, sort: SearchSort): SearchResults {
-  const { roundedPosition } = useUserPosition();
+  const { position, roundedPosition } = useUserPosition();
   const isOnline = useAppSelector(selectIsOnline);
   const isRecent = useAppSelector((state) =>
     selectRecentSearches(state).some((search) => haveSameLabel(search, criteria)),
@@ -33,5 +36,12 @@ export function useSearchResults(criteria: SearchCriteria, sort: SearchSort): Se
     },
   );
   useOpenStatusRefresh(results.data);
-  return { ...results, correctedQuery: results.firstPage?.correctedQuery ?? undefined };
+
+  // The server orders by the rounded position, while the rows show distances from the exact one.
+  const rows = results.data;
+  const data = useMemo(
+    () => (rows && position && sort === 'distance' ? sortByDistance(rows, position) : rows),
+    [rows, position, sort],
+  );
+  return { ...results, data, correctedQuery: results.firstPage?.correctedQuery ?? undefined };
 }

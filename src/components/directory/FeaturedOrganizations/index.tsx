@@ -10,6 +10,7 @@ import { useDevice } from '@/device';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import type { SearchPage } from '@/services/generated';
+import { sortByDistance } from '@/utils/distance';
 
 /** The nearest organizations, or the best rated with an invitation to allow location. */
 export function FeaturedOrganizations({ query }: { query: QueryState<SearchPage> }): ReactNode {
@@ -18,6 +19,7 @@ export function FeaturedOrganizations({ query }: { query: QueryState<SearchPage>
   const { status, position, requestPosition } = useUserPosition();
   // After a failed request the rows are a cached list, made for any position or for none.
   const titleKey = query.error ? 'cached' : position ? 'nearby' : 'topRated';
+  const items = query.data?.items;
 
   return (
     <>
@@ -33,9 +35,9 @@ export function FeaturedOrganizations({ query }: { query: QueryState<SearchPage>
           }
         />
       )}
-      {query.data ? (
+      {items ? (
         <CardGroup>
-          {query.data.items.map((organization) => (
+          {(position ? sortByDistance(items, position) : items).map((organization) => (
             <OrganizationRow key={organization.id} organization={organization} />
           ))}
         </CardGroup>

@@ -7,7 +7,7 @@ import type { SearchResults } from '@/hooks/directory/useSearchResults';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { Pin, PinPage } from '@/services/generated';
-import { findNearest } from '@/utils/distance';
+import { sortByDistance } from '@/utils/distance';
 import { containsPosition, getRegionBounds, type Region } from '@/utils/region';
 
 interface Props {
@@ -38,7 +38,8 @@ export function MapStatus({ pinQuery, results, region, onReveal }: Props): React
 
   const bounds = getRegionBounds(region);
   if (!page.items.some((pin) => containsPosition(bounds, pin))) {
-    const nearestPin = findNearest(region, page.items.length ? page.items : (results.data ?? []));
+    const candidates = page.items.length > 0 ? page.items : (results.data ?? []);
+    const [nearestPin] = sortByDistance(candidates, region);
     return (
       <Notice
         icon="search-outline"

@@ -13,10 +13,11 @@ export const ModeChips = memo(function ModeChips({
 }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ChipRow>
+    <ChipRow compact>
       {MODES.map((mode) => (
         <Chip
           key={mode}
+          compact
           on="header"
           label={t(`directory.modes.${mode}`)}
           isSelected={mode === search.criteria.mode}

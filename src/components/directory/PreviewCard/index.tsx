@@ -62,7 +62,13 @@ export function PreviewCard({ pin, summary }: Props): ReactNode {
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    card: { borderRadius: radii.card, backgroundColor: colors.surface, boxShadow: floatingShadow },
+    card: {
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: radii.card,
+      backgroundColor: colors.surface,
+      boxShadow: floatingShadow,
+    },
     actions: { paddingHorizontal: 14, paddingBottom: 14 },
     action: { flexGrow: 1, flexShrink: 1 },
   });

@@ -22,7 +22,7 @@ function getPinColors({ hue = 'primary', isSelected, isClosed }: MapPinProps): {
   content: ColorName;
 } {
   if (isSelected) return { background: 'accent', content: 'onAccent' };
-  if (isClosed) return { background: 'surfaceMuted', content: 'textSecondary' };
+  if (isClosed) return { background: 'surface', content: 'textSecondary' };
   return { background: hue, content: 'onPrimary' };
 }
 
@@ -38,6 +38,7 @@ export function MapPin(props: MapPinProps): ReactNode {
         style={[
           styles.pin,
           { backgroundColor: colors[background] },
+          isClosed && !isSelected && styles.closed,
           isSelected && styles.selected,
           text !== undefined && styles.withText,
         ]}
@@ -76,6 +77,7 @@ function createStyles({ colors }: Theme) {
       borderColor: colors.surface,
       boxShadow: pinShadow,
     },
+    closed: { borderColor: colors.textSecondary },
     selected: { minWidth: 46, height: 46 },
     withText: { paddingHorizontal: 7 },
     closedBadge: {

@@ -1,7 +1,9 @@
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { CategoryTile } from '../CategoryTile';
 import { OpenStatusText } from '../OpenStatusText';
@@ -26,6 +28,12 @@ interface Props {
   onRoute?: (organization: Pin) => void;
   /** A control at the end of the row. */
   accessory?: ReactNode;
+}
+
+/** Each response of a search brings new objects, also for the rows that it did not change. */
+function arePropsEqual(previous: Props, next: Props): boolean {
+  const organization = copyWithStructuralSharing(previous.organization, next.organization);
+  return shallowEqual(previous, { ...next, organization });
 }
 
 /** Opens the organization's page. It shows the distance once the user's position is known. */
@@ -98,7 +106,7 @@ export const OrganizationRow = memo(function OrganizationRow({
       )}
     </Row>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   main: {
