@@ -1,5 +1,6 @@
 """The HTTP application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -141,4 +142,7 @@ def add_middleware(app: FastAPI, settings: Settings) -> None:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    return create_app(settings, create_integrations(settings))
+    app = create_app(settings, create_integrations(settings))
+    # A response of thousands of rows triggers full collections, which then skip these objects.
+    gc.freeze()
+    return app

@@ -16,9 +16,7 @@ from qalada.core.clock import get_system_time
 from qalada.core.database import Database
 from qalada.core.logging import configure_logging
 from qalada.core.settings import DatabaseSettings
-from qalada.migrations import UnsupportedEncodingError, upgrade_database
 from qalada.runtime import Runtime, create_integrations
-from qalada.worker import run_worker
 
 GRACEFUL_SHUTDOWN_SECONDS = 30
 # Longer than the idle timeout of clients and load balancers, so that they close first.
@@ -32,6 +30,9 @@ commands = typer.Typer()
 @commands.command("migrate")
 def migrate_schema() -> None:
     """Upgrade the database schema."""
+    # Imported here to keep Alembic out of the memory of `serve`.
+    from qalada.migrations import UnsupportedEncodingError, upgrade_database
+
     try:
         with exit_on_database_error():
             upgrade_database(load_settings(DatabaseSettings).database_url)
@@ -69,6 +70,9 @@ def serve_api(
 @commands.command("worker")
 def start_worker() -> None:
     """Run the background jobs."""
+    # Imported here to keep the scheduler and the jobs out of the memory of `serve`.
+    from qalada.worker import run_worker
+
     settings = load_server_settings()
     configure_logging()
 

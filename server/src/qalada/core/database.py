@@ -6,6 +6,7 @@ from typing import Any
 
 import asyncpg
 import structlog
+from pydantic_core import from_json
 from sqlalchemy import event, exc, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 
@@ -51,6 +52,7 @@ class Database:
             max_overflow=0,
             pool_timeout=POOL_TIMEOUT_SECONDS,
             hide_parameters=True,
+            json_deserializer=from_json,
         )
         event.listen(self.engine.sync_engine, "checkout", reject_closed_connection)
         self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
