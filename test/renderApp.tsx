@@ -20,7 +20,6 @@ interface RenderOptions {
   timeoutMs?: number;
 }
 
-const routes = getMockContext('./src/app');
 let closeRunningApp: (() => Promise<void>) | undefined;
 
 // The whole app runs on real timers and real responses, so updates outside `act` are expected.
@@ -43,6 +42,8 @@ export async function renderApp(options: RenderOptions = {}) {
   );
   if (session) store.dispatch(sessionStarted(session));
 
+  // On Android the router resumes its last screen, ignoring `url`, if it gets the same context.
+  const routes = getMockContext('./src/app');
   render(
     <EnvironmentProvider device={device} store={store} persistor={persistor}>
       <ExpoRoot context={routes} location={url} />
