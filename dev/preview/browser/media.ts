@@ -1,11 +1,11 @@
+import type { MediaPickResult, MediaSource, PickedMedia } from '@/device/mediaPicker';
+import type { VideoPlayerProps } from '@/device/video';
 import { createElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FakeDevice } from '../../device';
 import type { FakeFiles } from '../../device/files';
 
-import type { MediaPickResult, MediaSource, PickedMedia } from '@/device/mediaPicker';
-import type { VideoPlayerProps } from '@/device/video';
 
 const ACCEPTED_TYPES: Record<MediaSource, string> = {
   library: 'image/*,.heic,video/*',
