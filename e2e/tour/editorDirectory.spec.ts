@@ -97,24 +97,24 @@ defineScene('editor-organization-tags', async (app) => {
 
 defineScene('editor-categories', async (app) => {
   await app.open('/editor/categories', EDITOR_EMAIL);
-  await app.waitForText(/\d организаци/);
+  await app.waitForText(/\d\sорганизаци/);
 });
 
 defineScene('editor-category', async (app) => {
   await app.open('/editor/categories', EDITOR_EMAIL);
-  await app.press(/\d организаци/);
+  await app.press(/\d\sорганизаци/);
   await app.waitForText('Родительская категория');
 });
 
 defineScene('editor-tags', async (app) => {
   await app.open('/editor/tags', EDITOR_EMAIL);
-  await app.press(/\d организаци/);
+  await app.press(/\d\sорганизаци/);
   await app.waitForText('Переименовать');
 });
 
 defineScene('editor-tags-merge', async (app) => {
   await app.open('/editor/tags', EDITOR_EMAIL);
-  await app.press(/\d организаци/);
+  await app.press(/\d\sорганизаци/);
   await app.press('Объединить с другим тегом');
   await app.waitForText(/С чем объединить/);
 });
@@ -146,4 +146,16 @@ defineScene('editor-import-progress', async (app) => {
 defineScene('editor-import', async (app) => {
   await app.open('/editor/import', EDITOR_EMAIL);
   await app.waitForText(/Проверен|Здесь появятся/);
+});
+
+defineScene('editor-rates-empty', async (app) => {
+  await app.overrideResponse(/^\/editor\/office-rates/, { items: [] });
+  await app.open('/editor/rates', EDITOR_EMAIL);
+  await app.waitForText('Обменников пока нет');
+});
+
+defineScene('editor-organizations-empty', async (app) => {
+  await app.overrideResponse(/^\/editor\/organizations/, { items: [] });
+  await app.open('/editor/organizations', EDITOR_EMAIL);
+  await app.waitForText('Организаций пока нет');
 });

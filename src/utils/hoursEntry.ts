@@ -12,7 +12,7 @@ export type ParsedTimeRange = TimeRange | 'invalid' | 'empty';
 
 export type DayMode = 'intervals' | 'allDay' | 'closed';
 
-export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6];
+export const WEEK_DAYS = [0, 1, 2, 3, 4, 5, 6] as const;
 export const ALL_DAY_RANGE: TimeRange = { open: '00:00', close: '24:00' };
 export const DEFAULT_RANGE: TimeRange = { open: '09:00', close: '18:00' };
 const LUNCH_BREAK = { start: '13:00', end: '14:00' };

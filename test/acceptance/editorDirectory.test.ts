@@ -23,7 +23,12 @@ async function createRecord(resource: string, fields: object) {
 }
 
 function createOrganization(fields = {}) {
-  return createRecord('organizations', { name: 'Шипа', address: 'Абая, 5', ...POSITION, ...fields });
+  return createRecord('organizations', {
+    name: 'Шипа',
+    address: 'Абая, 5',
+    ...POSITION,
+    ...fields,
+  });
 }
 
 async function listRecords(resource: string) {
@@ -57,7 +62,7 @@ describe('organizations', () => {
     await enterText('Закрытие', '2');
     await press('Воскресенье', 'checkbox');
     await press('Готово');
-    fireEvent(screen.getByLabelText('Обменный пункт'), 'valueChange', true);
+    await act(async () => fireEvent(screen.getByLabelText('Обменный пункт'), 'valueChange', true));
 
     await saveForm();
 
@@ -184,7 +189,7 @@ describe('tags', () => {
     await press(/вайфай/);
     await press('Объединить с другим тегом');
     await waitFor(() => expect(screen.getAllByText('интернет')).toHaveLength(2));
-    fireEvent.press(screen.getAllByText('интернет')[1]);
+    await act(async () => fireEvent.press(screen.getAllByText('интернет')[1]));
 
     await press('Объединить');
 

@@ -4,6 +4,8 @@ import { Keyboard, type TextInput } from 'react-native';
 export interface CellNavigation {
   registerCell: (key: string, input: TextInput | null) => void;
   recordFocus: (key: string) => void;
+  /** Reports that an input outside the grid has taken the keyboard. */
+  clearFocus: () => void;
   /** Focuses the neighbouring cell. Past either end it closes the keyboard. */
   moveFocus: (step: 1 | -1) => void;
 }
@@ -36,6 +38,7 @@ export function useCellNavigation(cellKeys: string[]): {
         focusedKey.current = key;
         setIsTyping(true);
       },
+      clearFocus: () => setIsTyping(false),
       moveFocus(step) {
         const keys = currentKeys.current;
         const input = inputs.current.get(keys[keys.indexOf(focusedKey.current) + step] ?? '');

@@ -12,6 +12,7 @@ import {
 import { useAppDispatch } from '@/store/hooks';
 
 const POLLING_INTERVAL_MS = 1500;
+const DIRECTORY_TAGS = ['organizations', 'categories', 'tags', 'officeRates', 'summary'] as const;
 
 export type ImportStage = 'checking' | 'checked' | 'importing' | 'imported' | 'failed';
 
@@ -31,16 +32,15 @@ function createOptions(isPolling: boolean): QueryOptions {
 }
 
 /** The worker changes the directory after the request that queued the import has returned. */
-function useRefetchAfterPolling(isPolling: boolean): void {
+function useDirectoryRefetch(imports: OrganizationImportSummary[]): void {
   const dispatch = useAppDispatch();
+  const appliedIds = imports
+    .filter((summary) => !summary.dryRun && !isImportActive(summary))
+    .map(({ id }) => id)
+    .join();
   useEffect(() => {
-    if (!isPolling) return undefined;
-    return () => {
-      dispatch(
-        api.util.invalidateTags(['organizations', 'categories', 'tags', 'officeRates', 'summary']),
-      );
-    };
-  }, [dispatch, isPolling]);
+    if (appliedIds) dispatch(api.util.invalidateTags([...DIRECTORY_TAGS]));
+  }, [dispatch, appliedIds]);
 }
 
 /** The latest imports, polled while one of them is queued or running. */
@@ -50,7 +50,7 @@ export function useImportHistory(): QueryState<ListOrganizationImportsResponse> 
   const query = useCachedQuery(endpoint, {}, createOptions(isPolling));
   const isActive = query.data?.items.some(isImportActive) ?? false;
   if (isActive !== isPolling) setIsPolling(isActive);
-  useRefetchAfterPolling(isPolling);
+  useDirectoryRefetch(query.data?.items ?? []);
   return query;
 }
 
@@ -61,6 +61,6 @@ export function useImportReport(id: string): QueryState<OrganizationImportDetail
   const query = useCachedQuery(endpoint, { id }, createOptions(isPolling));
   const isActive = query.data !== undefined && isImportActive(query.data);
   if (isActive !== isPolling) setIsPolling(isActive);
-  useRefetchAfterPolling(isPolling);
+  useDirectoryRefetch(query.data ? [query.data] : []);
   return query;
 }

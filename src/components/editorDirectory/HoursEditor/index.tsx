@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DayHoursSheet } from '../DayHoursSheet';
 
 import { CardGroup } from '@/components/ui/Card';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { useWeekdayName } from '@/hooks/editorDirectory/useWeekdayName';
@@ -27,6 +28,7 @@ interface Props {
 export function HoursEditor({ value, onChange, error }: Props): ReactNode {
   const { t } = useTranslation();
   const getWeekdayName = useWeekdayName();
+  const [isClearing, setIsClearing] = useState(false);
   const [selection, setSelection] = useState<{ days: number[]; ranges: TimeRange[] }>();
 
   return (
@@ -37,7 +39,7 @@ export function HoursEditor({ value, onChange, error }: Props): ReactNode {
             icon="time-outline"
             label={t('editorDirectory.hours.set')}
             description={t('editorDirectory.hours.unknownHint')}
-            onPress={() => setSelection({ days: WEEK_DAYS, ranges: [DEFAULT_RANGE] })}
+            onPress={() => setSelection({ days: [...WEEK_DAYS], ranges: [DEFAULT_RANGE] })}
           />
         </CardGroup>
       ) : (
@@ -45,19 +47,27 @@ export function HoursEditor({ value, onChange, error }: Props): ReactNode {
           {WEEK_DAYS.map((day) => (
             <MenuRow
               key={day}
-              label={getWeekdayName(day, 'dddd')}
+              label={getWeekdayName(day)}
               value={formatDayHours(value, day, t).replaceAll(', ', '\n')}
               onPress={() => setSelection({ days: [day], ranges: getDayRanges(value, day) })}
             />
           ))}
           <MenuRow
-            icon="help-circle-outline"
+            icon="close-circle-outline"
             label={t('editorDirectory.hours.clear')}
             trailingIcon={null}
-            onPress={() => onChange([])}
+            onPress={() => setIsClearing(true)}
           />
         </CardGroup>
       )}
+      <ConfirmSheet
+        isOpen={isClearing}
+        title={t('editorDirectory.hours.clearTitle')}
+        text={t('editorDirectory.hours.clearText')}
+        confirmLabel={t('editorDirectory.hours.clearConfirm')}
+        onConfirm={() => onChange([])}
+        onClose={() => setIsClearing(false)}
+      />
       {selection && (
         <DayHoursSheet
           initialDays={selection.days}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CurrencySegments, RateColumnHeadings } from '../RateGridHeader';
 import { RateList } from '../RateList';
@@ -17,6 +17,9 @@ import type { EditorOfficeRate, OfficeCurrency } from '@/services/generated';
 import { spacing } from '@/theme';
 import { getCellKey, getRateKey, RATE_FIELDS } from '@/utils/rateEntry';
 import { containsWords } from '@/utils/textFilter';
+
+/** Below this height, the keyboard and the whole header would leave no room for a row. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface Props {
   query: QueryState<unknown>;
@@ -39,6 +42,9 @@ export function RateGrid({ query, rates }: Props): ReactNode {
     visibleRates.flatMap((rate) => RATE_FIELDS.map((field) => getCellKey(rate, field))),
   );
 
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const hidesSearch = isShortWindow && isTyping && searchText === '';
+
   function revealRate(rate: EditorOfficeRate): void {
     Keyboard.dismiss();
     setCurrency(rate.currency);
@@ -56,11 +62,14 @@ export function RateGrid({ query, rates }: Props): ReactNode {
     <View style={styles.page}>
       <View style={styles.header}>
         <CurrencySegments rates={rates} value={currency} onChange={showCurrency} />
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t('editorDirectory.rates.search')}
-        />
+        {!hidesSearch && (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t('editorDirectory.rates.search')}
+            onFocus={navigation.clearFocus}
+          />
+        )}
         <CacheBanner query={query} />
         {visibleRates[0] && <RateColumnHeadings officialRate={visibleRates[0].officialRate} />}
       </View>

@@ -46,7 +46,7 @@ export function TagActions({ tag, onClose }: Props): ReactNode {
     <Sheet isOpen title={tag.label} onClose={onClose}>
       <View>
         <SheetRow
-          leading={<Icon name="pencil-outline" color="primary" />}
+          leading={<Icon name="create-outline" color="primary" />}
           label={t('editorDirectory.tags.rename')}
           onPress={() => setAction('rename')}
         />

@@ -32,7 +32,7 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
               key={day}
               role="checkbox"
               aria-checked={isChecked}
-              aria-label={getWeekdayName(day, 'dddd')}
+              aria-label={getWeekdayName(day)}
               hitSlop={spacing.xs / 2}
               onPress={() => {
                 haptics.playSelection();
@@ -45,7 +45,7 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
                 color={isChecked ? 'onPrimary' : 'textSecondary'}
                 maxFontSizeMultiplier={1.2}
               >
-                {getWeekdayName(day, 'dd')}
+                {t(`organization.hours.weekdays.${day}`)}
               </Text>
             </Touchable>
           );
