@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useDetailsPrefetch } from '../useDetailsPrefetch';
+import { useDetailPrefetch } from '../useDetailPrefetch';
 import { useFavorites } from '../useFavorites';
 
 import { api } from '@/services/generated';
@@ -9,6 +9,6 @@ import { api } from '@/services/generated';
 export function useFavoritesPrefetch(): void {
   const favorites = useFavorites().data;
   const offices = useMemo(() => favorites?.filter((item) => item.isExchangeOffice), [favorites]);
-  useDetailsPrefetch(api.endpoints.getOrganization, favorites);
-  useDetailsPrefetch(api.endpoints.listOrganizationRates, offices);
+  useDetailPrefetch(api.endpoints.getOrganization, favorites);
+  useDetailPrefetch(api.endpoints.listOrganizationRates, offices);
 }

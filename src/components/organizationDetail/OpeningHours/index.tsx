@@ -11,6 +11,11 @@ import type { OpeningInterval } from '@/services/generated';
 import { spacing } from '@/theme';
 import { formatDayHours, formatWeeklyHours } from '@/utils/weeklyHours';
 
+/** A word joiner after each dash keeps a line from breaking inside "14:00–18:00". */
+function joinRanges(text: string): string {
+  return text.replaceAll('–', '–\u2060');
+}
+
 /** Today's hours, which expand to the week's unless all days are equal. */
 export function OpeningHours({ hours }: { hours: OpeningInterval[] }): ReactNode {
   const { t } = useTranslation();
@@ -23,14 +28,14 @@ export function OpeningHours({ hours }: { hours: OpeningInterval[] }): ReactNode
   if (rows.length <= 1) {
     const [row] = rows;
     const text = row ? `${row.daysLabel}, ${row.hoursLabel}` : t('organization.hours.unknown');
-    return <DetailRow icon="time-outline" text={text} />;
+    return <DetailRow icon="time-outline" text={joinRanges(text)} />;
   }
 
   return (
     <>
       <DetailRow
         icon="time-outline"
-        text={t('organization.hours.today', { hours: formatDayHours(hours, today, t) })}
+        text={t('organization.hours.today', { hours: joinRanges(formatDayHours(hours, today, t)) })}
         trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
