@@ -131,7 +131,7 @@ describe('my alerts', () => {
     server.setRows('/me/alerts', [buildAlert()]);
     server.setReply('PUT /alerts/alert-1', buildAlert({ enabled: false }));
     const { device } = await renderApp({ url: '/my/alerts', session });
-    const toggle = await screen.findByRole('switch');
+    const toggle = await screen.findByLabelText('USD/KZT, От 1% за час');
     server.setRows('/me/alerts', [buildAlert({ enabled: false })]);
 
     await act(async () => fireEvent(toggle, 'valueChange', false));
