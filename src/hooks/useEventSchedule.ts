@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { useCityTime } from './useCityTime';
-import { useDetailsPrefetch } from './useDetailsPrefetch';
+import { useDetailPrefetch } from './useDetailPrefetch';
 import { type ListState, usePagedQuery } from './usePagedQuery';
 
 import { eventsApi } from '@/services/events';
@@ -17,7 +17,7 @@ export function useEventSchedule(period: EventPeriod, category?: EventCategory):
   const cityTime = useCityTime();
   const query = usePagedQuery(eventsApi.endpoints.listEventPages, { period, category });
   const { data: events, loadNextPage } = query;
-  useDetailsPrefetch(api.endpoints.getEvent, query.firstPage?.items);
+  useDetailPrefetch(api.endpoints.getEvent, query.firstPage?.items);
 
   const entries = useMemo(() => {
     const firstDayOffset = period === 'weekend' ? countDaysUntilWeekend(cityTime) : 0;

@@ -1,4 +1,4 @@
-import { useDetailsPrefetch } from './useDetailsPrefetch';
+import { useDetailPrefetch } from './useDetailPrefetch';
 import { type ListState, usePagedQuery } from './usePagedQuery';
 
 import { api, type NewsScope, type NewsSummary } from '@/services/generated';
@@ -7,6 +7,6 @@ import { newsApi } from '@/services/news';
 /** The news list. The bodies of its first page are fetched too, for offline reading. */
 export function useNewsFeed(scope: NewsScope | undefined): ListState<NewsSummary> {
   const feed = usePagedQuery(newsApi.endpoints.listNewsPages, { scope });
-  useDetailsPrefetch(api.endpoints.getArticle, feed.firstPage?.items);
+  useDetailPrefetch(api.endpoints.getArticle, feed.firstPage?.items);
   return feed;
 }
