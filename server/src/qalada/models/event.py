@@ -29,7 +29,7 @@ class Event(Base):
     __table_args__ = (
         CheckConstraint("ends_at > starts_at", name="ends_at"),
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="position"),
-        Index(None, "starts_at", "id"),
+        # No index on `starts_at`: the planner would walk it through every past event.
         Index(None, "updated_at", "id"),
     )
 
