@@ -11,21 +11,23 @@ from sqlalchemy import (
     Double,
     Integer,
     Select,
-    SQLColumnExpression,
     Text,
     and_,
     bindparam,
+    case,
     func,
     literal_column,
     select,
     true,
     tuple_,
 )
+from sqlalchemy.orm import InstrumentedAttribute
 
 from qalada.features.search.conditions import matches_tsquery, matches_tsquery_by_index
 from qalada.models.organization import Organization
 
 AnySelect = Select[*tuple[Any, ...]]
+Column = ColumnElement[Any] | InstrumentedAttribute[Any]
 
 # An ordered index is fastest for frequent matches, but the planner would walk all of it for
 # conditions that never hold together. So a walk stops here, and a GIN index finds the rest.
@@ -71,6 +73,8 @@ MAX_RATING = (
 IS_WHOLE_NAME = Organization.normalized_name == bindparam("normalized_text")
 WHOLE_WORD_TSQUERY = bindparam("whole_word_tsquery", type_=Text)
 PREFIX_TSQUERY = bindparam("prefix_tsquery", type_=Text)
+INDEX_TSQUERY = bindparam("index_tsquery", type_=Text)
+HAS_WHOLE_WORDS = matches_tsquery(WHOLE_WORD_TSQUERY)
 HAS_PREFIXES = matches_tsquery(PREFIX_TSQUERY)
 
 
@@ -86,137 +90,113 @@ def build_filters(shape: FilterShape) -> list[ColumnElement[bool]]:
     return conditions
 
 
-def select_sort_keys(tier: Tier, order: Order) -> AnySelect:
+def get_tier_column(tier: Tier) -> ColumnElement[int]:
+    return literal_column(str(tier.value), Integer)
+
+
+def list_order_columns(
+    order: Order, rating: Column, distance: Column, row_id: Column
+) -> list[Column]:
+    match order:
+        case Order.RATING:
+            return [rating.desc(), row_id.desc()]
+        case Order.RATING_THEN_DISTANCE:
+            return [rating.desc(), distance, row_id.desc()]
+        case Order.DISTANCE:
+            return [distance, row_id]
+
+
+def build_cursor_condition(order: Order, rating: Column) -> ColumnElement[bool]:
+    match order:
+        case Order.RATING:
+            return tuple_(rating, Organization.id) < tuple_(CURSOR_RATING, CURSOR_ID)
+        case Order.RATING_THEN_DISTANCE:
+            cursor = tuple_(CURSOR_RATING, -CURSOR_DISTANCE, CURSOR_ID)
+            return tuple_(rating, -DISTANCE, Organization.id) < cursor
+        case Order.DISTANCE:
+            return tuple_(DISTANCE, Organization.id) > tuple_(CURSOR_DISTANCE, CURSOR_ID)
+
+
+def select_sort_keys(
+    tier: ColumnElement[int], order: Order, rating: Column, *, has_cursor: bool
+) -> AnySelect:
     distance = literal_column("0") if order is Order.RATING else DISTANCE
     return select(
-        literal_column(str(tier.value)).label("tier"),
-        Organization.rating,
-        distance.label("distance"),
-        Organization.id,
-    ).where(~Organization.is_archived)
-
-
-def build_cursor_condition(order: Order, rating: SQLColumnExpression[float]) -> ColumnElement[bool]:
-    if order is Order.RATING:
-        return tuple_(rating, Organization.id) < tuple_(CURSOR_RATING, CURSOR_ID)
-    return (rating <= CURSOR_RATING) & (
-        tuple_(rating, -DISTANCE, Organization.id)
-        < tuple_(CURSOR_RATING, -CURSOR_DISTANCE, CURSOR_ID)
+        tier.label("tier"), Organization.rating, distance.label("distance"), Organization.id
+    ).where(
+        ~Organization.is_archived, build_cursor_condition(order, rating) if has_cursor else true()
     )
 
 
-def select_best_rated(
-    tier: Tier, order: Order, *, has_cursor: bool, use_rating_index: bool = True
-) -> AnySelect:
-    # No index covers an expression.
-    rating = Organization.rating if use_rating_index else Organization.rating + literal_column("0")
-    distance = [] if order is Order.RATING else [DISTANCE]
-    statement = (
-        select_sort_keys(tier, order)
-        .order_by(rating.desc(), *distance, Organization.id.desc())
+def select_by_sorting(tier: Tier, order: Order, *, has_cursor: bool) -> AnySelect:
+    """Sort every match. No index covers a sum, so the planner cannot choose a walk."""
+    rating, distance = Organization.rating + literal_column("0"), DISTANCE + literal_column("0")
+    return (
+        select_sort_keys(get_tier_column(tier), order, rating, has_cursor=has_cursor)
+        .order_by(*list_order_columns(order, rating, distance, Organization.id))
         .limit(ROW_LIMIT)
     )
-    return statement.where(build_cursor_condition(order, rating)) if has_cursor else statement
 
 
 @cache
-def build_walk_end(*, has_cursor: bool) -> CTE:
-    """Select the row of the rating index at which a walk stops."""
-    return (
-        select_best_rated(Tier.PREFIXES, Order.RATING, has_cursor=has_cursor)
-        .offset(WALK_LIMIT)
-        .limit(literal_column("1"))
-        .cte()
+def build_walk(shape: FilterShape, order: Order, *, has_cursor: bool) -> CTE:
+    """Select the first rows of an ordered index, with a null `tier` for those that do not match."""
+    conditions = [HAS_PREFIXES if shape.has_text else true(), *build_filters(shape)]
+    if order is Order.RATING_THEN_DISTANCE:
+        # Many organizations share the highest rating, and the nearest of them come first.
+        conditions.append(Organization.rating == MAX_RATING)
+    tier = get_tier_column(Tier.PREFIXES)
+    if shape.has_text and order is not Order.DISTANCE:
+        tier = case(
+            (IS_WHOLE_NAME, get_tier_column(Tier.WHOLE_NAME)),
+            (HAS_WHOLE_WORDS, get_tier_column(Tier.WHOLE_WORDS)),
+            else_=tier,
+        )
+    rows = select_sort_keys(
+        case((and_(*conditions), tier)), order, Organization.rating, has_cursor=has_cursor
     )
-
-
-def select_rating_branches(
-    tier: Tier, order: Order, *, has_cursor: bool
-) -> tuple[AnySelect, AnySelect]:
-    """Return a bounded walk of the rating index and a query that sorts all matches."""
     if order is Order.RATING:
-        end = build_walk_end(has_cursor=has_cursor)
-        end_key = select(end.c.rating, end.c.id).scalar_subquery()
-        is_before_end = tuple_(Organization.rating, Organization.id) > end_key
-    else:
-        end = build_walk_end(has_cursor=False)
-        is_before_end = Organization.rating > select(end.c.rating).scalar_subquery()
-    return (
-        select_best_rated(tier, order, has_cursor=has_cursor).where(is_before_end),
-        select_best_rated(tier, order, has_cursor=has_cursor, use_rating_index=False),
-    )
+        return (
+            rows.order_by(Organization.rating.desc(), Organization.id.desc())
+            .limit(WALK_LIMIT)
+            .cte()
+        )
+    # A second sort column would lose the GiST index.
+    return rows.order_by(DISTANCE).fetch(WALK_LIMIT, with_ties=True).cte()
 
 
-def select_tier_branches(tier: Tier, order: Order, *, has_cursor: bool) -> list[AnySelect]:
-    """Give each tier its own queries: as a sort expression it would lose the rating index."""
+def select_from_walk(walk: CTE, tier: Tier, order: Order) -> AnySelect:
+    rows = select(walk).where(walk.c.tier == get_tier_column(tier))
+    if order is Order.RATING:
+        return rows.order_by(walk.c.rating.desc(), walk.c.id.desc()).limit(ROW_LIMIT)
+    return rows.order_by(walk.c.distance).fetch(ROW_LIMIT, with_ties=True)
+
+
+def build_text_condition(tier: Tier, order: Order) -> ColumnElement[bool]:
     if tier is Tier.WHOLE_NAME:
-        indexed = select_best_rated(tier, order, has_cursor=has_cursor)
-        return [indexed.where(IS_WHOLE_NAME, HAS_PREFIXES)]
-    tsquery = WHOLE_WORD_TSQUERY if tier is Tier.WHOLE_WORDS else PREFIX_TSQUERY
-    is_in_no_earlier_tier = ~IS_WHOLE_NAME
-    if tier is Tier.PREFIXES:
-        is_in_no_earlier_tier &= ~matches_tsquery(WHOLE_WORD_TSQUERY)
-    walk, unindexed = select_rating_branches(tier, order, has_cursor=has_cursor)
-    return [
-        walk.where(matches_tsquery(tsquery), is_in_no_earlier_tier),
-        unindexed.where(matches_tsquery_by_index(tsquery), is_in_no_earlier_tier),
-    ]
-
-
-def select_best_rated_branches(
-    shape: FilterShape, order: Order, cursor_tier: Tier | None
-) -> list[AnySelect]:
-    filters, has_cursor = build_filters(shape), cursor_tier is not None
-    if shape.has_text:
-        return [
-            branch.where(*filters)
-            for tier in list(Tier)[cursor_tier:]
-            for branch in select_tier_branches(tier, order, has_cursor=tier is cursor_tier)
-        ]
-    if not filters:
-        return [select_best_rated(Tier.PREFIXES, order, has_cursor=has_cursor)]
-    walk, unindexed = select_rating_branches(Tier.PREFIXES, order, has_cursor=has_cursor)
-    if order is Order.RATING:
-        return [walk.where(*filters), unindexed.where(*filters)]
-    # Many organizations share the highest rating, and the nearest of them come first.
-    conditions = [Organization.rating == MAX_RATING, *filters]
-    if has_cursor:
-        conditions.append(build_cursor_condition(order, Organization.rating))
-    nearest = select_nearest_walk(select_sort_keys(Tier.PREFIXES, order), *conditions)
-    return [nearest, unindexed.where(*filters)]
-
-
-def select_nearest_walk(rows: AnySelect, *conditions: ColumnElement[bool]) -> AnySelect:
-    """Select the nearest matches in a bounded walk of the position index.
-
-    A second sort column would lose that index, so the ties are kept for `merge_branches`.
-    """
-    walked = (
-        rows.add_columns(and_(*conditions).label("is_match"))
-        .order_by(DISTANCE)
-        .fetch(WALK_LIMIT, with_ties=True)
-        .subquery()
-    )
-    *sort_keys, is_match = walked.c
+        # `IS TRUE` keeps a condition away from the GIN index.
+        return IS_WHOLE_NAME & HAS_PREFIXES.is_(True)
+    if tier is Tier.WHOLE_WORDS:
+        return matches_tsquery_by_index(WHOLE_WORD_TSQUERY) & ~IS_WHOLE_NAME
+    has_prefixes = matches_tsquery_by_index(INDEX_TSQUERY) & HAS_PREFIXES.is_(True)
+    # Results by distance have a single tier.
     return (
-        select(*sort_keys)
-        .where(is_match)
-        .order_by(walked.c.distance)
-        .fetch(ROW_LIMIT, with_ties=True)
+        has_prefixes
+        if order is Order.DISTANCE
+        else has_prefixes & ~IS_WHOLE_NAME & ~HAS_WHOLE_WORDS
     )
 
 
-def select_nearest_branches(shape: FilterShape, *, has_cursor: bool) -> list[AnySelect]:
-    rows = select_sort_keys(Tier.PREFIXES, Order.DISTANCE)
-    if has_cursor:
-        rows = rows.where(tuple_(DISTANCE, Organization.id) > tuple_(CURSOR_DISTANCE, CURSOR_ID))
-    filters = build_filters(shape)
-    unindexed = (
-        rows.where(matches_tsquery_by_index(PREFIX_TSQUERY) if shape.has_text else true(), *filters)
-        .order_by(DISTANCE + literal_column("0"), Organization.id)
-        .limit(ROW_LIMIT)
-    )
-    return [
-        select_nearest_walk(rows, HAS_PREFIXES if shape.has_text else true(), *filters),
-        unindexed,
-    ]
+def select_branches(shape: FilterShape, order: Order, cursor_tier: Tier | None) -> list[AnySelect]:
+    """Give each tier its own queries: as a sort expression it would need every match."""
+    has_tiers = shape.has_text and order is not Order.DISTANCE
+    branches = []
+    for tier in list(Tier)[cursor_tier:] if has_tiers else [Tier.PREFIXES]:
+        has_cursor = tier is cursor_tier if has_tiers else cursor_tier is not None
+        if tier is not Tier.WHOLE_NAME:
+            walk = build_walk(shape, order, has_cursor=has_cursor)
+            branches.append(select_from_walk(walk, tier, order))
+        text_condition = build_text_condition(tier, order) if shape.has_text else true()
+        rows = select_by_sorting(tier, order, has_cursor=has_cursor)
+        branches.append(rows.where(text_condition, *build_filters(shape)))
+    return branches

@@ -22,8 +22,8 @@ from qalada.features.search.branches import (
     Order,
     Tier,
     build_filters,
-    select_best_rated_branches,
-    select_nearest_branches,
+    list_order_columns,
+    select_branches,
 )
 from qalada.models.organization import Organization
 
@@ -40,15 +40,10 @@ def merge_branches(branches: Iterable[AnySelect], order: Order) -> AnySelect:
         pages.append(branch.where(*are_earlier_pages_short).cte())
     keys = union(*map(select, pages)).subquery()
     tier, rating, distance, key_id = keys.c
-    sort_key = (
-        (distance, key_id)
-        if order is Order.DISTANCE
-        else (tier, rating.desc(), distance, key_id.desc())
-    )
     return (
         select(*SUMMARY_COLUMNS, tier, rating, distance)
         .join_from(keys, Organization, Organization.id == key_id)
-        .order_by(*sort_key)
+        .order_by(tier, *list_order_columns(order, rating, distance, key_id))
         .limit(ROW_LIMIT)
     )
 
@@ -58,11 +53,7 @@ def build_search_statement(
     shape: FilterShape, order: Order, cursor_tier: Tier | None
 ) -> Executable:
     """`cursor_tier` is None for the first page."""
-    if order is Order.DISTANCE:
-        branches = select_nearest_branches(shape, has_cursor=cursor_tier is not None)
-    else:
-        branches = select_best_rated_branches(shape, order, cursor_tier)
-    return merge_branches(branches, order)
+    return merge_branches(select_branches(shape, order, cursor_tier), order)
 
 
 @cache

@@ -15,6 +15,7 @@ from qalada.features.search.lexemes import STEM_MARKER, FieldWeight, stem_word
 
 MAX_QUERY_LENGTH = 200
 MAX_QUERY_WORD_COUNT = 12
+MIN_SELECTIVE_LETTER_COUNT = 6
 # No lexeme holds punctuation.
 UNMATCHABLE_TSQUERY = "-"
 
@@ -70,16 +71,29 @@ class TextQuery:
     whole_word_tsquery: str
     # Every word is a prefix of a word or has the stem of one.
     prefix_tsquery: str
+    # The part of `prefix_tsquery` that is worth a lookup in the GIN index.
+    index_tsquery: str
 
 
 def parse_text_query(text: str, mode: SearchMode) -> TextQuery:
     normalized_text = normalize_text(text)
-    words = STREET_TYPE.sub("", normalized_text).split() or normalized_text.split()
+    words = split_query_words(normalized_text)
     return TextQuery(
         normalized_text=normalized_text,
         whole_word_tsquery=build_tsquery(words, mode, match_suffix=""),
         prefix_tsquery=build_tsquery(words, mode, match_suffix="*"),
+        index_tsquery=build_tsquery(choose_index_words(words), mode, match_suffix="*"),
     )
+
+
+def split_query_words(normalized_text: str) -> list[str]:
+    return STREET_TYPE.sub("", normalized_text).split() or normalized_text.split()
+
+
+def choose_index_words(words: list[str]) -> list[str]:
+    """Leave out single letters, which match much of the index, if the rest is likely to be rare."""
+    longer_words = [word for word in words if len(word) > 1]
+    return longer_words if sum(map(len, longer_words)) >= MIN_SELECTIVE_LETTER_COUNT else words
 
 
 def build_tsquery(words: Sequence[str], mode: SearchMode, *, match_suffix: str) -> str:

@@ -396,7 +396,6 @@ def upgrade() -> None:
         op.f("events_effective_ends_at_idx"), "events", ["effective_ends_at"], unique=False
     )
     op.create_index(op.f("events_organization_id_idx"), "events", ["organization_id"], unique=False)
-    op.create_index(op.f("events_starts_at_id_idx"), "events", ["starts_at", "id"], unique=False)
     op.create_index(op.f("events_updated_at_id_idx"), "events", ["updated_at", "id"], unique=False)
     op.create_table(
         "favorites",
@@ -869,7 +868,6 @@ def downgrade() -> None:
     op.drop_index(op.f("favorites_organization_id_idx"), table_name="favorites")
     op.drop_table("favorites")
     op.drop_index(op.f("events_updated_at_id_idx"), table_name="events")
-    op.drop_index(op.f("events_starts_at_id_idx"), table_name="events")
     op.drop_index(op.f("events_organization_id_idx"), table_name="events")
     op.drop_index(op.f("events_effective_ends_at_idx"), table_name="events")
     op.drop_index(op.f("events_author_id_idx"), table_name="events")
