@@ -8,8 +8,25 @@ const VARIANTS = [
 ] as const;
 
 const ANIMATION_MS = 600;
+const LARGE_TEXT_SCALE = 1.3;
 
-/** Saves what `arrange` (in Russian) leaves on screen, in both themes and languages and three sizes. */
+/** A browser has no system font scale, so this enlarges each text itself. Tabs keep their size. */
+function enlargeText(scale: number) {
+  const elements = [...document.querySelectorAll<HTMLElement>('div, span, h1, input, textarea')];
+  const textStyles = elements
+    .filter((element) => !element.closest('[role=tab]'))
+    .map((element) => {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontFamily, fontSize, lineHeight };
+    })
+    .filter(({ fontFamily }) => fontFamily.startsWith('Inter'));
+  for (const { element, fontSize, lineHeight } of textStyles) {
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+/** Saves what `arrange` (in Russian) leaves on screen, in both themes and languages, four sizes and with large text. */
 export function defineScene(name: string, arrange: (app: PreviewApp) => Promise<void>) {
   testWithSamples(name, async ({ app, page }) => {
     await arrange(app);
@@ -26,5 +43,11 @@ export function defineScene(name: string, arrange: (app: PreviewApp) => Promise<
       await page.waitForTimeout(ANIMATION_MS);
       await page.screenshot({ path: `screenshots/${name}.${theme}-${language}-${width}.png` });
     }
+
+    await page.setViewportSize({ width: 360, height: 780 });
+    await page.waitForTimeout(ANIMATION_MS);
+    await page.evaluate(enlargeText, LARGE_TEXT_SCALE);
+    await page.waitForTimeout(ANIMATION_MS);
+    await page.screenshot({ path: `screenshots/${name}.large-text-kk-360.png` });
   });
 }
