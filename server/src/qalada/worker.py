@@ -2,7 +2,7 @@
 
 import asyncio
 from collections.abc import Awaitable, Callable, Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import UTC, datetime
 
 import structlog
@@ -17,8 +17,9 @@ from qalada.features.alerts.jobs import (
     send_pending_pushes,
 )
 from qalada.features.auth.jobs import delete_expired_codes
+from qalada.features.covers.jobs import delete_unused_covers
 from qalada.features.imports.jobs import delete_old_imports, run_pending_imports
-from qalada.features.media.jobs import convert_pending_videos, delete_unreferenced_files
+from qalada.features.media.jobs import clean_up_media_files, convert_next_video
 from qalada.features.official_rates.jobs import refresh_official_rates
 from qalada.features.quotes.jobs import delete_old_quotes, refresh_quotes
 from qalada.features.rate_limits.jobs import delete_expired_rate_limit_events
@@ -29,6 +30,8 @@ QUEUE_POLL_SECONDS = 1
 OFFICIAL_RATE_POLL_SECONDS = 600
 RECEIPT_POLL_SECONDS = 300
 SHUTDOWN_TIMEOUT_SECONDS = 30
+# Each holds a connection, so the minimum DATABASE_POOL_SIZE depends on this.
+MAX_PARALLEL_CONVERSIONS = 3
 
 logger = structlog.get_logger()
 
@@ -41,6 +44,7 @@ class Job:
     interval_seconds: int
     # A job that polls an outside service runs in one worker only, so its requests do not multiply.
     is_leader_only: bool = False
+    running: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 def list_jobs(settings: Settings) -> list[Job]:
@@ -49,9 +53,11 @@ def list_jobs(settings: Settings) -> list[Job]:
         Job(refresh_official_rates, OFFICIAL_RATE_POLL_SECONDS, is_leader_only=True),
         Job(check_push_receipts, RECEIPT_POLL_SECONDS, is_leader_only=True),
         Job(send_pending_pushes, QUEUE_POLL_SECONDS),
-        Job(convert_pending_videos, QUEUE_POLL_SECONDS),
+        # Separate jobs, so that a long video does not delay the next one.
+        *(Job(convert_next_video, QUEUE_POLL_SECONDS) for _ in range(MAX_PARALLEL_CONVERSIONS)),
         Job(run_pending_imports, QUEUE_POLL_SECONDS),
-        Job(delete_unreferenced_files, HOUR_SECONDS),
+        Job(clean_up_media_files, HOUR_SECONDS),
+        Job(delete_unused_covers, HOUR_SECONDS),
         Job(delete_old_quotes, HOUR_SECONDS),
         Job(delete_expired_pushes, HOUR_SECONDS),
         Job(delete_old_imports, HOUR_SECONDS),
@@ -60,13 +66,11 @@ def list_jobs(settings: Settings) -> list[Job]:
     ]
 
 
-async def run_job(
-    job: Job, runtime: Runtime, running: asyncio.Lock, leadership: Leadership
-) -> None:
+async def run_job(job: Job, runtime: Runtime, leadership: Leadership) -> None:
     """Run `job` unless its previous run is still in progress. A failure affects no other job."""
-    if running.locked():
+    if job.running.locked():
         return
-    async with running:
+    async with job.running:
         try:
             if not job.is_leader_only or await leadership.try_acquire():
                 await job.function(runtime)
@@ -76,9 +80,9 @@ async def run_job(
             logger.exception("job_failed", job=job.function.__name__)
 
 
-async def wait_for_jobs(locks: Iterable[asyncio.Lock]) -> None:
-    for lock in locks:
-        async with lock:
+async def wait_for_jobs(jobs: Iterable[Job]) -> None:
+    for job in jobs:
+        async with job.running:
             pass
 
 
@@ -89,12 +93,12 @@ async def run_worker(runtime: Runtime, stop_requested: asyncio.Event) -> None:
     """
     scheduler = AsyncIOScheduler(timezone=UTC)
     leadership = Leadership(runtime.database)
-    locks = {job: asyncio.Lock() for job in list_jobs(runtime.settings)}
-    for job, lock in locks.items():
+    jobs = list_jobs(runtime.settings)
+    for job in jobs:
         scheduler.add_job(
             run_job,
             "interval",
-            args=[job, runtime, lock, leadership],
+            args=[job, runtime, leadership],
             seconds=job.interval_seconds,
             next_run_time=datetime.now(UTC),
             misfire_grace_time=None,
@@ -106,11 +110,11 @@ async def run_worker(runtime: Runtime, stop_requested: asyncio.Event) -> None:
     await stop_requested.wait()
     scheduler.pause()
     try:
-        await asyncio.wait_for(wait_for_jobs(locks.values()), SHUTDOWN_TIMEOUT_SECONDS)
+        await asyncio.wait_for(wait_for_jobs(jobs), SHUTDOWN_TIMEOUT_SECONDS)
     except TimeoutError:
         logger.warning("worker_shutdown_timed_out")
     # Cancels the jobs that are still running.
     scheduler.shutdown()
-    await wait_for_jobs(locks.values())
+    await wait_for_jobs(jobs)
     leadership.release()
     logger.info("worker_stopped")

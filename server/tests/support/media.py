@@ -90,4 +90,4 @@ async def download_image(client, url):
 
 
 def list_stored_files(settings):
-    return [path for path in settings.media_directory.rglob("*") if path.is_file()]
+    return sorted(path for path in settings.media_directory.rglob("*") if path.is_file())

@@ -144,3 +144,9 @@ async def acquire_connection(engine: AsyncEngine) -> AsyncIterator[AsyncConnecti
 async def acquire_transaction_lock(connection: AsyncConnection, name: str) -> None:
     """Wait for the advisory lock `name`, which is held until the transaction ends."""
     await connection.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+async def try_acquire_transaction_lock(connection: AsyncConnection, name: str) -> bool:
+    """Like `acquire_transaction_lock`, but return False if another transaction holds the lock."""
+    key = func.hashtextextended(name, 0)
+    return bool(await connection.scalar(select(func.pg_try_advisory_xact_lock(key))))

@@ -41,7 +41,7 @@ class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True, frozen=True)
 
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
-    # The import and the video conversion hold two connections each.
+    # A worker's import and three conversions each hold one connection and briefly need a second.
     database_pool_size: int = Field(default=DEFAULT_POOL_SIZE, ge=5)
 
     city_name_ru: str = "Астана"

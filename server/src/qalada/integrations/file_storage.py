@@ -53,8 +53,12 @@ class FileStorage:
             finally:
                 os.close(descriptor)
 
-    def list_directories(self, group: FileGroup) -> dict[UUID, Path]:
-        return {UUID(path.name): path for path in (self.directory / group).glob(UUID_PATTERN)}
+    def list_file_names(self, group: FileGroup, object_id: UUID) -> set[str]:
+        return {path.name for path in self.get_directory(group, object_id).glob("*")}
+
+    def list_files(self, group: FileGroup) -> dict[UUID, set[str]]:
+        object_ids = (UUID(path.name) for path in (self.directory / group).glob(UUID_PATTERN))
+        return {object_id: self.list_file_names(group, object_id) for object_id in object_ids}
 
     def delete_files(
         self, group: FileGroup, object_id: UUID, retained_names: Collection[str] = ()

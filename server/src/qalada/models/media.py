@@ -62,3 +62,11 @@ class MediaReport(Base):
         ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     created_at: Mapped[datetime]
+
+
+class OrphanedMedia(Base):
+    """The ID of a deleted item or of an uncommitted upload. Its directory may be deleted."""
+
+    __tablename__ = "orphaned_media"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)

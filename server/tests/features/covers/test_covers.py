@@ -1,9 +1,9 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 
-from qalada.features.media.jobs import delete_unreferenced_files
+from qalada.features.covers.jobs import delete_unused_covers
 from tests.support.events import create_event
 from tests.support.media import build_photo, build_video, download_image, list_stored_files
 from tests.support.news import create_article
@@ -20,9 +20,8 @@ async def cover(editor):
 
 
 async def run_cleanup_after(runtime, clock, days):
-    # File times come from the system clock.
-    clock.set_time(datetime.now(UTC) + timedelta(days=days))
-    await delete_unreferenced_files(runtime)
+    clock.advance(timedelta(days=days))
+    await delete_unused_covers(runtime)
 
 
 @pytest.mark.parametrize(("field", "size"), [("url", (1920, 960)), ("thumbUrl", (800, 400))])
@@ -73,3 +72,17 @@ async def test_referenced_cover_is_kept(cover, editor, runtime, clock, create, f
     await run_cleanup_after(runtime, clock, days=31)
 
     assert (await editor.get(cover["url"])).status_code == 200
+
+
+@pytest.mark.parametrize(("days", "file_count"), [(29, 2), (31, 0)])
+async def test_cover_is_kept_for_30_days_after_its_last_use(
+    cover, editor, runtime, clock, days, file_count
+):
+    article = await create_article(editor, coverUrl=cover["url"])
+    await run_cleanup_after(runtime, clock, days=100)
+    await editor.delete(f"/editor/news/{article['id']}")
+    await delete_unused_covers(runtime)
+
+    await run_cleanup_after(runtime, clock, days)
+
+    assert len(list_stored_files(runtime.settings)) == file_count

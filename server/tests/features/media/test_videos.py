@@ -10,7 +10,7 @@ from hypothesis import strategies as st
 
 from qalada.core.uploads import StorageFullError
 from qalada.features.media import conversion_queue
-from qalada.features.media.jobs import convert_pending_videos, delete_unreferenced_files
+from qalada.features.media.jobs import clean_up_media_files, convert_next_video
 from qalada.features.media.rules import fit_video_size
 from tests.support.media import (
     build_video,
@@ -20,7 +20,7 @@ from tests.support.media import (
     list_stored_files,
     moderate_media,
 )
-from tests.support.responses import get_json
+from tests.support.responses import get_item_values, get_json
 
 
 async def get_only_item(user):
@@ -32,7 +32,7 @@ async def get_only_item(user):
 def convert(user, runtime):
     async def upload_and_convert(content):
         await create_media(user, content)
-        await convert_pending_videos(runtime)
+        await convert_next_video(runtime)
         return await get_only_item(user)
 
     return upload_and_convert
@@ -51,7 +51,7 @@ async def interrupt_conversions(runtime, monkeypatch, count, error, expected_err
         patch.setattr(conversion_queue, "convert_video", write_partial_file)
         for _ in range(count):
             with pytest.raises(expected_error):
-                await convert_pending_videos(runtime)
+                await convert_next_video(runtime)
 
 
 async def test_video_has_no_file_until_it_is_converted(user):
@@ -144,7 +144,7 @@ async def test_crashed_conversion_is_tried_five_times(
     await create_media(user, build_video())
     await interrupt_conversions(runtime, monkeypatch, crash_count, MemoryError(), MemoryError)
 
-    await convert_pending_videos(runtime)
+    await convert_next_video(runtime)
 
     item = await get_only_item(user)
     assert (item["status"], item["isConverting"]) == (status, False)
@@ -155,7 +155,7 @@ async def test_full_disk_keeps_the_video_queued(user, runtime, monkeypatch):
     error = OSError(errno.ENOSPC, "No space left on device")
     await interrupt_conversions(runtime, monkeypatch, 6, error, StorageFullError)
 
-    await convert_pending_videos(runtime)
+    await convert_next_video(runtime)
 
     assert (await get_only_item(user))["fileUrl"] is not None
 
@@ -164,10 +164,47 @@ async def test_parallel_workers_and_cleanup_leave_one_playable_result(user, runt
     await create_media(user, build_video())
 
     await asyncio.gather(
-        convert_pending_videos(runtime),
-        convert_pending_videos(runtime),
-        delete_unreferenced_files(runtime),
+        convert_next_video(runtime),
+        convert_next_video(runtime),
+        clean_up_media_files(runtime),
     )
 
     assert len(list_stored_files(runtime.settings)) == 2
     assert (await user.get((await get_only_item(user))["fileUrl"])).status_code == 200
+
+
+@pytest.fixture
+def run_during_conversion(runtime, monkeypatch):
+    """Return a function that converts a video and awaits `operation` before that commits."""
+    write_converted_files = conversion_queue.write_converted_files
+
+    async def run_during(operation):
+        loop = asyncio.get_running_loop()
+
+        def write_and_wait(*arguments):
+            monkeypatch.setattr(conversion_queue, "write_converted_files", write_converted_files)
+            values = write_converted_files(*arguments)
+            asyncio.run_coroutine_threadsafe(operation, loop).result()
+            return values
+
+        monkeypatch.setattr(conversion_queue, "write_converted_files", write_and_wait)
+        await convert_next_video(runtime)
+
+    return run_during
+
+
+async def test_second_video_does_not_wait_for_the_first(user, runtime, run_during_conversion):
+    await create_media(user, build_video())
+    await create_media(user, build_video())
+
+    await run_during_conversion(convert_next_video(runtime))
+
+    assert get_item_values(await user.get("/me/media"), "isConverting") == [False, False]
+
+
+async def test_deletion_during_conversion_leaves_no_file(user, settings, run_during_conversion):
+    item = await create_media(user, build_video())
+
+    await run_during_conversion(user.delete(f"/media/{item['id']}"))
+
+    assert list_stored_files(settings) == []

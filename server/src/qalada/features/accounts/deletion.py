@@ -1,6 +1,6 @@
 from sqlalchemy import delete, select
 
-from qalada.features.media.files import delete_item_files
+from qalada.features.media.files import delete_item_files, delete_item_rows
 from qalada.features.reviews.ratings import delete_user_reviews
 from qalada.models.alert import PushTicket
 from qalada.models.auth import SignInCode
@@ -23,10 +23,8 @@ async def delete_account(runtime: Runtime, email: str) -> None:
         if user is None:
             return
         await delete_user_reviews(connection, user.id)
-        media_ids = await connection.scalars(
-            delete(MediaItem).where(MediaItem.user_id == user.id).returning(MediaItem.id)
-        )
+        media_ids = await delete_item_rows(connection, MediaItem.user_id == user.id)
         await connection.execute(delete(PushTicket).where(PushTicket.push_token == user.push_token))
         await connection.execute(delete(SignInCode).where(SignInCode.email == email))
         await connection.execute(delete(User).where(User.id == user.id))
-    await delete_item_files(runtime, media_ids.all())
+    await delete_item_files(runtime, media_ids)

@@ -3,9 +3,10 @@ from datetime import timedelta
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from qalada.core.database import try_acquire_transaction_lock
 from qalada.features.geocoding.service import load_geocoder
 from qalada.features.imports.batches import split_batches, vacuum_tables
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT
@@ -20,7 +21,6 @@ MAX_ATTEMPT_COUNT = 3
 RETENTION = timedelta(days=7)
 
 IS_UNFINISHED = OrganizationImport.status.in_([ImportStatus.PENDING, ImportStatus.RUNNING])
-TRY_QUEUE_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtextextended("import_queue", 0)))
 NEXT_IMPORT = (
     select(OrganizationImport.id)
     .where(IS_UNFINISHED)
@@ -35,7 +35,7 @@ async def run_pending_imports(runtime: Runtime) -> None:
     The lock ends with its connection, so the import of a crashed worker is simply next in line.
     """
     async with runtime.database.begin() as lock_connection:
-        if await lock_connection.scalar(TRY_QUEUE_LOCK):
+        if await try_acquire_transaction_lock(lock_connection, "import_queue"):
             while import_id := await lock_connection.scalar(NEXT_IMPORT):
                 await run_import(runtime, import_id)
 

@@ -32,29 +32,35 @@ CONVERSION_FAILED = Message(
 logger = structlog.get_logger()
 
 
-async def list_unconverted_videos(runtime: Runtime, limit: int) -> list[UUID]:
+async def list_unconverted_videos(runtime: Runtime) -> list[UUID]:
+    """Return the queue, oldest first. A video whose original is missing waits for its restore."""
     async with runtime.database.connect() as connection:
-        media_ids = await connection.scalars(
-            select(MediaItem.id)
+        result = await connection.execute(
+            select(MediaItem.id, MediaItem.original_id)
             .where(MediaItem.original_id.is_not(None))
             .order_by(MediaItem.created_at)
-            .limit(limit)
         )
-    return list(media_ids)
+    list_file_names = runtime.integrations.file_storage.list_file_names
+    return [
+        media_id
+        for media_id, original_id in result
+        if original_id in await asyncio.to_thread(list_file_names, FileGroup.MEDIA, media_id)
+    ]
 
 
-async def process_video(runtime: Runtime, media_id: UUID) -> None:
-    """Convert or reject `media_id`, unless another worker has it or has finished it."""
+async def process_video(runtime: Runtime, media_id: UUID) -> bool:
+    """Convert or reject `media_id`. Return False if another run has it or has finished it."""
     try:
         async with runtime.database.begin() as connection:
             if not await try_lock_files(connection, media_id):
-                return
-            if values := await attempt_conversion(runtime, media_id):
-                await connection.execute(
-                    update(MediaItem)
-                    .where(MediaItem.id == media_id)
-                    .values(**values, original_id=None)
-                )
+                return False
+            values = await attempt_conversion(runtime, media_id)
+            if values is None:
+                return False
+            await connection.execute(
+                update(MediaItem).where(MediaItem.id == media_id).values(**values, original_id=None)
+            )
+            return True
     finally:
         await delete_surplus_files(runtime, media_id)
 

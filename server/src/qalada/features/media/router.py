@@ -9,7 +9,6 @@ from qalada.core.pagination import Page, PageQuery
 from qalada.core.uploads import describe_upload_body, receive_upload
 from qalada.features.auth.dependencies import CurrentContributor, CurrentUser, OptionalUser
 from qalada.features.media import moderation, service, uploading
-from qalada.features.media.files import delete_item_files
 from qalada.features.media.rules import MAX_VIDEO_MEGABYTES, SIGNATURE_PERIOD_SECONDS
 from qalada.features.media.schemas import (
     MediaDecision,
@@ -72,9 +71,7 @@ async def upload_media(
 
 @router.delete("/media/{id}", status_code=204, tags=["summary"])
 async def delete_media(id: UUID, user: CurrentUser, runtime: CurrentRuntime) -> None:
-    async with runtime.database.begin() as connection:
-        await service.delete_item(connection, id, user.id)
-    await delete_item_files(runtime, [id])
+    await service.delete_item(runtime, id, user.id)
 
 
 @router.post("/media/{id}/reports", status_code=204, tags=["summary"])

@@ -5,7 +5,7 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, bindparam, delete, exists, select
+from sqlalchemy import RowMapping, Select, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -13,6 +13,7 @@ from qalada.core.errors import NotFoundError
 from qalada.core.keyset import apply_keyset, build_keyset_parameters
 from qalada.core.pagination import Page, PageQuery, create_page
 from qalada.features.accounts.locking import lock_account
+from qalada.features.media.files import delete_item_files, delete_item_rows
 from qalada.features.media.rules import create_file_token, is_valid_file_token
 from qalada.features.media.schemas import OwnMedia, PublicMedia
 from qalada.features.rate_limits.service import consume_rate_limit
@@ -108,13 +109,14 @@ async def locate_file(
     return directory / name, status
 
 
-async def delete_item(connection: AsyncConnection, media_id: UUID, user_id: UUID) -> None:
-    """Delete the row. The caller deletes the files after the commit."""
-    result = await connection.execute(
-        delete(MediaItem).where(MediaItem.id == media_id, MediaItem.user_id == user_id)
-    )
-    if result.rowcount == 0:
+async def delete_item(runtime: Runtime, media_id: UUID, user_id: UUID) -> None:
+    async with runtime.database.begin() as connection:
+        deleted_ids = await delete_item_rows(
+            connection, MediaItem.id == media_id, MediaItem.user_id == user_id
+        )
+    if not deleted_ids:
         raise NotFoundError
+    await delete_item_files(runtime, deleted_ids)
 
 
 async def report_item(

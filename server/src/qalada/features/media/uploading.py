@@ -14,7 +14,12 @@ from qalada.core.language import Message
 from qalada.core.uploads import Upload
 from qalada.features.accounts.locking import lock_account
 from qalada.features.media.decoding import run_decoder
-from qalada.features.media.files import generate_file_name, try_lock_files
+from qalada.features.media.files import (
+    generate_file_name,
+    lock_files,
+    mark_orphaned,
+    unmark_orphaned,
+)
 from qalada.features.media.photos import convert_photo
 from qalada.features.media.rules import PHOTO_BOUNDS, THUMB_BOUNDS
 from qalada.features.media.schemas import MediaUploadFields, OwnMedia
@@ -66,6 +71,9 @@ async def create_item(
     fields = upload.parse_fields(MediaUploadFields)
     media = await run_decoder(lambda: prepare_media(upload))
     media_id = uuid4()
+    # If the next transaction does not commit, this mark stays and the clean-up deletes the files.
+    async with runtime.database.begin() as connection:
+        await mark_orphaned(connection, media_id)
     async with runtime.database.begin() as connection:
         await lock_account(connection, user_id)
         await acquire_transaction_lock(connection, f"upload:{user_id}:{idempotency_key}")
@@ -83,7 +91,8 @@ async def create_item(
                 **media.column_values,
             )
         )
-        await try_lock_files(connection, media_id)
+        await lock_files(connection, media_id)
+        await unmark_orphaned(connection, media_id)
         storage = runtime.integrations.file_storage
         await asyncio.to_thread(storage.save_files, FileGroup.MEDIA, media_id, media.files)
         result = await connection.execute(OWN_STATEMENT.where(MediaItem.id == media_id))

@@ -60,6 +60,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("categories_parent_id_idx"), "categories", ["parent_id"], unique=False)
     op.create_table(
+        "covers",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("unused_since", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("covers_pkey")),
+    )
+    op.create_table(
         "official_rates",
         sa.Column("rate_date", sa.Date(), nullable=False),
         sa.Column("currency", sa.Text(), nullable=False),
@@ -231,6 +237,11 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_with={"gin_pending_list_limit": "256"},
+    )
+    op.create_table(
+        "orphaned_media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("orphaned_media_pkey")),
     )
     op.create_table(
         "push_tickets",
@@ -883,6 +894,7 @@ def downgrade() -> None:
     op.drop_table("quote_samples")
     op.drop_index(op.f("push_tickets_sent_at_idx"), table_name="push_tickets")
     op.drop_table("push_tickets")
+    op.drop_table("orphaned_media")
     op.drop_index(
         op.f("organizations_tags_idx"),
         table_name="organizations",
@@ -931,5 +943,6 @@ def downgrade() -> None:
     )
     op.drop_table("organizations")
     op.drop_table("official_rates")
+    op.drop_table("covers")
     op.drop_index(op.f("categories_parent_id_idx"), table_name="categories")
     op.drop_table("categories")
