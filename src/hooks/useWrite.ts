@@ -6,15 +6,18 @@ import { useErrorText } from './useErrorText';
 
 import { type ApiError, toApiError } from '@/api';
 import { useDevice } from '@/device';
+import type { AppStore } from '@/store';
 import { selectIsOnline } from '@/store/connectivity';
 import { useAppStore } from '@/store/hooks';
+import { selectIsSessionExpired, selectIsSignedIn } from '@/store/session';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
-
 
 interface WriteOptions {
   successMessage?: string;
   /** Shows `error` in the screen and returns true; otherwise it appears in a toast. */
   showError?: (error: ApiError) => boolean;
+  /** For a one-tap write with no form to return to: a 401 defers it until the user signs in again. */
+  resumesAfterSignIn?: boolean;
 }
 
 export type WriteResult<Data> = { ok: true; data: Data } | { ok: false };
@@ -24,6 +27,27 @@ type RunWrite = <Data>(
   options?: WriteOptions,
 ) => Promise<WriteResult<Data>>;
 
+/** Resolves to false if the user leaves the sign-in or enters another account. */
+function waitForSessionRenewal(store: AppStore): Promise<boolean> {
+  return new Promise((resolve) => {
+    const unsubscribe = store.subscribe(() => {
+      if (selectIsSessionExpired(store.getState())) return;
+      unsubscribe();
+      resolve(selectIsSignedIn(store.getState()));
+    });
+  });
+}
+
+async function sendAcrossSignIn<Data>(send: () => Promise<Data>, store: AppStore): Promise<Data> {
+  try {
+    return await send();
+  } catch (error) {
+    const isExpired = toApiError(error).status === 401 && selectIsSessionExpired(store.getState());
+    if (isExpired && (await waitForSessionRenewal(store))) return send();
+    throw error;
+  }
+}
+
 /** Sends a write once and reports its outcome to the user. Offline, it explains and sends nothing. */
 export function useWrite(): RunWrite {
   const { t } = useTranslation();
@@ -32,13 +56,13 @@ export function useWrite(): RunWrite {
   const getErrorText = useErrorText();
 
   return useCallback<RunWrite>(
-    async (send, { successMessage, showError } = {}) => {
+    async (send, { successMessage, showError, resumesAfterSignIn } = {}) => {
       if (!selectIsOnline(store.getState())) {
         showErrorToast(t('common.errors.offlineWrite'));
         return { ok: false };
       }
       try {
-        const data = await send();
+        const data = await (resumesAfterSignIn ? sendAcrossSignIn(send, store) : send());
         if (successMessage) {
           haptics.playSuccess();
           showSuccessToast(successMessage);

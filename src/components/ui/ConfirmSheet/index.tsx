@@ -2,18 +2,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-
 import { Button } from '../Button';
 import { Sheet, type SheetProps } from '../Sheet';
 import { Text } from '../Text';
 
+import { useAppStore } from '@/store/hooks';
+import { selectIsSessionExpired } from '@/store/session';
 import { spacing } from '@/theme';
 
 interface Props extends SheetProps {
   title: string;
   text: string;
   confirmLabel: string;
-  /** The sheet shows progress until this settles, then closes. */
+  /** The sheet shows progress until this settles, then closes. After a 401 it stays open. */
   onConfirm: () => Promise<unknown> | void;
   isDestructive?: boolean;
 }
@@ -26,13 +27,14 @@ export function ConfirmSheet({
   ...sheetProps
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const store = useAppStore();
   const [isBusy, setIsBusy] = useState(false);
 
   async function handleConfirm(): Promise<void> {
     setIsBusy(true);
     await onConfirm();
     setIsBusy(false);
-    sheetProps.onClose();
+    if (!selectIsSessionExpired(store.getState())) sheetProps.onClose();
   }
 
   return (
