@@ -127,3 +127,10 @@ def test_file_at_the_row_limit_is_accepted():
 @given(st.text("'\"=+-@;,\t\n a"))
 def test_formula_escaping_is_reversible(text):
     assert unescape_formulas(escape_formulas(text)) == text
+
+
+def test_workbook_is_read_from_any_working_directory(tmp_path, monkeypatch):
+    (tmp_path / "python_calamine.py").touch()
+    monkeypatch.chdir(tmp_path)
+
+    assert open_table(build_workbook(Data=[["name", "address"], ["А", "Б"]])).row_count == 1

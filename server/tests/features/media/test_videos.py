@@ -208,3 +208,19 @@ async def test_deletion_during_conversion_leaves_no_file(user, settings, run_dur
     await run_during_conversion(user.delete(f"/media/{item['id']}"))
 
     assert list_stored_files(settings) == []
+
+
+async def test_deletion_as_a_conversion_starts_is_not_a_failure(user, runtime, monkeypatch):
+    item = await create_media(user, build_video())
+    add_attempts = conversion_queue.add_attempts
+
+    async def add_attempts_and_delete(*arguments):
+        attempt = await add_attempts(*arguments)
+        await user.delete(f"/media/{item['id']}")
+        return attempt
+
+    monkeypatch.setattr(conversion_queue, "add_attempts", add_attempts_and_delete)
+
+    await convert_next_video(runtime)
+
+    assert list_stored_files(runtime.settings) == []

@@ -132,7 +132,8 @@ def read_sheets(content: bytes) -> list[Sheet]:
 def convert_workbook(content: bytes) -> dict[str, str]:
     try:
         result = subprocess.run(
-            [sys.executable, "-m", workbook_converter.__name__],
+            # Without -P, a module in the working directory could replace a library.
+            [sys.executable, "-P", "-m", workbook_converter.__name__],
             input=content,
             capture_output=True,
             timeout=CONVERSION_TIMEOUT_SECONDS,

@@ -81,6 +81,9 @@ async def attempt_conversion(runtime: Runtime, media_id: UUID) -> dict[str, obje
         logger.warning("video_conversion_failed", media_id=str(media_id), reason=str(error))
         reason = CONVERSION_FAILED.translate(language)
         return {"status": MediaStatus.REJECTED, "reject_reason": reason}
+    except FileNotFoundError:
+        # The uploader has just deleted the item.
+        return None
     except StorageFullError:
         # The file is not at fault, so it stays queued until there is space.
         await add_attempts(runtime, media_id, -1)
