@@ -69,7 +69,7 @@ async def test_unreadable_response_is_a_feed_error(response):
         await fetch_values(lambda _: response)
 
 
-async def test_silent_server_times_out():
+async def test_unresponsive_server_times_out():
     async def wait_forever(_request):
         await asyncio.Event().wait()
 

@@ -12,8 +12,8 @@ def encode_image(image, image_format="JPEG", **options):
     return output.getvalue()
 
 
-def draw_picture(size=(64, 32)):
-    """Return a blue picture whose top left quarter is red."""
+def draw_image(size=(64, 32)):
+    """Return a blue image whose top left quarter is red."""
     image = Image.new("RGB", size, "blue")
     image.paste("red", (0, 0, size[0] // 2, size[1] // 2))
     return image
@@ -31,11 +31,11 @@ def find_red_corner(image):
 
 
 def build_photo(size=(64, 32), image_format="JPEG", **options):
-    return encode_image(draw_picture(size), image_format, **options)
+    return encode_image(draw_image(size), image_format, **options)
 
 
 def build_video(seconds=1, size=(64, 32), rotation=0, metadata=(), has_audio=False, **context):
-    """Return an MP4 of `draw_picture` at two frames a second. `context` configures its encoder."""
+    """Return an MP4 of `draw_image` at two frames a second. `context` configures its encoder."""
     output = BytesIO()
     with av.open(output, "w", "mp4") as container:
         container.metadata.update(metadata)
@@ -45,7 +45,7 @@ def build_video(seconds=1, size=(64, 32), rotation=0, metadata=(), has_audio=Fal
         video.set_display_rotation(rotation)
         if has_audio:
             add_silence(container)
-        frame = av.VideoFrame.from_image(draw_picture(size))
+        frame = av.VideoFrame.from_image(draw_image(size))
         for index in range(int(seconds * 2)):
             frame.pts = index
             container.mux(video.encode(frame))

@@ -2,23 +2,19 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
-from datetime import datetime
 from typing import Any, Generic, TypeVar
-from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 
 from qalada.core.errors import InvalidFieldsError
 from qalada.core.language import Message
-from qalada.core.schemas import RequestModel, ResponseModel, Timestamp
+from qalada.core.schemas import RequestModel, ResponseModel
 
 Item = TypeVar("Item")
 SortKey = TypeVar("SortKey")
 
 INVALID_CURSOR = Message(ru="Список изменился. Обновите его.", kk="Тізім өзгерді. Оны жаңартыңыз.")
-
-TIME_AND_ID: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Timestamp, UUID])
 
 
 class PageQuery(RequestModel):

@@ -1,4 +1,4 @@
-"""User-facing text for Pydantic's validation errors."""
+"""User-facing text for Pydantic's validation errors and for checks that features share."""
 
 from pydantic_core import ErrorDetails
 
@@ -7,6 +7,9 @@ from qalada.core.language import Message
 
 REQUIRED = Message(ru="Заполните это поле.", kk="Бұл өрісті толтырыңыз.")
 INVALID_VALUE = Message(ru="Недопустимое значение.", kk="Мән жарамсыз.")
+INCOMPLETE_POSITION = Message(
+    ru="Укажите и широту, и долготу.", kk="Ендікті де, бойлықты да көрсетіңіз."
+)
 
 MESSAGES_BY_ERROR_TYPE = {
     "missing": REQUIRED,

@@ -1,5 +1,3 @@
-from uuid import uuid4
-
 import pytest
 from sqlalchemy import insert
 
@@ -14,9 +12,8 @@ from tests.support.media import (
 )
 from tests.support.news import create_article
 from tests.support.organizations import create_organization, post_review
+from tests.support.rates import PUSH_TOKEN, put_alert
 from tests.support.responses import get_item_values, get_json
-
-PUSH_TOKEN = "ExponentPushToken[phone]"
 
 
 @pytest.fixture
@@ -32,10 +29,9 @@ async def active_user(user, editor, organization, runtime):
     await post_review(user, organization, stars=1)
     await create_approved_media(user, editor)
     await create_media(user, build_video())
-    alert = {"symbol": "USDKZT", "thresholdPct": 1, "window": "1h", "enabled": True}
     for response in (
         await user.patch("/me", json={"pushToken": PUSH_TOKEN}),
-        await user.put(f"/alerts/{uuid4()}", json=alert),
+        await put_alert(user),
         await user.put(f"/me/favorites/{organization['id']}"),
         await user.post(f"/reviews/{editor_review['id']}/reports"),
         await user.post(f"/media/{editor_item['id']}/reports"),

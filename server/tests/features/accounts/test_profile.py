@@ -1,6 +1,5 @@
+from tests.support.rates import PUSH_TOKEN
 from tests.support.responses import get_json
-
-PUSH_TOKEN = "ExponentPushToken[phone]"
 
 
 async def test_update_keeps_omitted_fields(user):

@@ -70,7 +70,7 @@ async def test_each_window_has_its_own_reference(user, runtime, fakes, window, p
 
 
 @pytest.mark.parametrize("fields", [{"enabled": False}, {"symbol": "EURKZT"}, {"push_token": None}])
-async def test_alert_that_does_not_apply_stays_silent(user, runtime, fakes, fields):
+async def test_alert_that_does_not_apply_sends_no_push(user, runtime, fakes, fields):
     await subscribe_user(user, **fields)
 
     await record_quotes_and_push(runtime, {60: "470", 0: "480"})

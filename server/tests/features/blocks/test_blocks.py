@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.organizations import create_organization, post_review
-from tests.support.responses import get_item_values
+from tests.support.responses import get_all_items, get_item_values
 
 
 @pytest.fixture
@@ -35,3 +35,13 @@ async def test_user_cannot_block_themselves(user):
 
 async def test_unknown_user_cannot_be_blocked(user):
     assert (await user.put(f"/me/blocks/{uuid4()}")).status_code == 404
+
+
+async def test_pages_cover_blocks_with_equal_times(user, sign_in):
+    ids = [(await sign_in(f"author{index}@example.com")).user_id for index in range(3)]
+    for user_id in ids:
+        await user.put(f"/me/blocks/{user_id}")
+
+    items = await get_all_items(user, "/me/blocks", limit=1)
+
+    assert [item["userId"] for item in items] == sorted(ids, reverse=True)

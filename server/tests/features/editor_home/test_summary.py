@@ -7,6 +7,7 @@ from tests.support.events import create_event
 from tests.support.media import create_approved_media, create_media
 from tests.support.news import create_article
 from tests.support.organizations import create_category, create_organization, post_review
+from tests.support.rates import create_office
 from tests.support.responses import get_json
 
 
@@ -40,9 +41,7 @@ async def test_moderation_queues_are_counted(editor, user, sign_in):
 
 
 async def test_stale_office_is_counted(editor, clock):
-    office = await create_organization(editor, isExchangeOffice=True)
-    rate = {"organizationId": office["id"], "currency": "USD", "buy": "469", "sell": "471"}
-    await editor.put("/editor/office-rates", json={"items": [rate]})
+    await create_office(editor)
     clock.advance(timedelta(hours=25))
 
     assert await get_nonzero_counts(editor) == {"staleOfficeCount": 1}

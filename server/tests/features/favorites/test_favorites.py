@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.organizations import create_organization
-from tests.support.responses import get_item_values, get_json
+from tests.support.responses import get_all_items, get_item_values, get_json
 
 
 @pytest.fixture
@@ -41,3 +41,13 @@ async def test_favorite_organization_cannot_be_deleted(editor, favorite):
 
 async def test_unknown_organization_cannot_be_added(user):
     assert (await user.put(f"/me/favorites/{uuid4()}")).status_code == 404
+
+
+async def test_pages_cover_favorites_with_equal_times(editor, user):
+    ids = [(await create_organization(editor))["id"] for _ in range(3)]
+    for organization_id in ids:
+        await user.put(f"/me/favorites/{organization_id}")
+
+    items = await get_all_items(user, "/me/favorites", limit=1)
+
+    assert [item["id"] for item in items] == sorted(ids, reverse=True)

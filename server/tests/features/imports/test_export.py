@@ -7,7 +7,7 @@ from openpyxl import load_workbook
 from tests.support.imports import get_organizations, import_file, upload_file
 from tests.support.organizations import create_category, create_organization
 
-ODD_NAMES = [
+SPECIAL_CHARACTER_NAMES = [
     "=1+1",
     "+7 небо",
     "-",
@@ -31,7 +31,7 @@ COMPARED_FIELDS = ["name", "address", "lat", "lng", "tags", "phones", "website",
 async def organizations(editor):
     parent = await create_category(editor, nameRu="=Еда, напитки")
     child = await create_category(editor, nameRu="Кафе", parentId=parent["id"])
-    for name in ODD_NAMES:
+    for name in SPECIAL_CHARACTER_NAMES:
         await create_organization(
             editor,
             name=name,

@@ -86,7 +86,7 @@ async def test_row_shifted_by_an_unquoted_delimiter_is_rejected(editor, runtime)
         ("name", "Д?ріхана"),
     ],
 )
-async def test_doubtful_cell_is_a_warning(import_rows, column, value):
+async def test_unreadable_cell_is_a_warning(import_rows, column, value):
     report = await import_rows(build_row(**{column: value}))
 
     [issue] = report["issues"]

@@ -57,7 +57,7 @@ async def test_large_photo_is_resized(user, field, size):
         ("CMYK", (0, 0, 0, 127), "JPEG", 128),
     ],
 )
-async def test_colour_mode_keeps_its_appearance(user, mode, color, image_format, expected_level):
+async def test_color_mode_keeps_its_appearance(user, mode, color, image_format, expected_level):
     image = await convert_photo(user, encode_image(Image.new(mode, (8, 8), color), image_format))
 
     assert image.getpixel((4, 4)) == pytest.approx((expected_level,) * 3, abs=2)

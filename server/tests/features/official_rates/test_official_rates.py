@@ -94,7 +94,7 @@ async def test_change_is_against_the_previous_different_set(runtime, guest):
     assert (rate["change"], rate["changePct"]) == ("4.7000", "1.00")
 
 
-async def test_currency_that_held_still_in_a_new_set_has_no_change(runtime, guest):
+async def test_unchanged_currency_in_a_new_set_has_zero_change(runtime, guest):
     for day, euro_rate in {7: "510", 8: "511"}.items():
         await save_rate(runtime, day, "470")
         await save_rate(runtime, day, euro_rate, "EUR")

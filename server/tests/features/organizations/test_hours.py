@@ -4,6 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from qalada.features.imports.hours import format_time
 from qalada.features.organizations.hours import (
     MINUTES_PER_DAY,
     MINUTES_PER_WEEK,
@@ -23,14 +24,10 @@ LUNCH_BREAK = [
 ]
 
 
-def get_status(hours, now):
+def get_open_status(hours, now):
     bounds = compute_open_bounds(OpeningInterval(**interval) for interval in hours)
     status = WeekTime(now, CITY_TIMEZONE).get_open_status(bounds)
     return status.state, status.changes_at
-
-
-def format_minute(minute):
-    return f"{minute // 60:02}:{minute % 60:02}"
 
 
 @pytest.mark.parametrize(
@@ -49,12 +46,15 @@ def format_minute(minute):
 def test_status_names_the_next_change(hours, hour, expected_state, expected_change_hour):
     expected_change = MONDAY + timedelta(hours=expected_change_hour)
 
-    assert get_status(hours, MONDAY + timedelta(hours=hour)) == (expected_state, expected_change)
+    assert get_open_status(hours, MONDAY + timedelta(hours=hour)) == (
+        expected_state,
+        expected_change,
+    )
 
 
 @pytest.mark.parametrize(("hours", "expected_state"), [(ROUND_THE_CLOCK, "open"), ([], "unknown")])
 def test_constant_status_has_no_change(hours, expected_state):
-    assert get_status(hours, MONDAY) == (expected_state, None)
+    assert get_open_status(hours, MONDAY) == (expected_state, None)
 
 
 @given(
@@ -75,8 +75,8 @@ def test_status_equals_a_minute_by_minute_scan(intervals, minute):
     hours = [
         {
             "day": day,
-            "open": format_minute(start),
-            "close": format_minute((start + duration) % MINUTES_PER_DAY),
+            "open": format_time(start),
+            "close": format_time(start + duration),
         }
         for day, start, duration in intervals
     ]
@@ -84,7 +84,7 @@ def test_status_equals_a_minute_by_minute_scan(intervals, minute):
     while is_open(change_minute) == is_open(minute):
         change_minute += 1
 
-    assert get_status(hours, MONDAY + timedelta(minutes=minute, seconds=30)) == (
+    assert get_open_status(hours, MONDAY + timedelta(minutes=minute, seconds=30)) == (
         "open" if is_open(minute) else "closed",
         MONDAY + timedelta(minutes=change_minute),
     )

@@ -13,7 +13,7 @@ from tests.support.responses import get_all_items, get_json
 from tests.support.search import search_names
 
 
-async def search(client, q, **params):
+async def search_text(client, q, **params):
     page = get_json(await client.get("/organizations", params={"q": q} | params))
     return [item["name"] for item in page["items"]], page["correctedQuery"]
 
@@ -38,20 +38,20 @@ async def search(client, q, **params):
 async def test_name_is_found_without_correction(editor, guest, name, q):
     await create_organization(editor, name=name)
 
-    assert await search(guest, q) == ([name], None)
+    assert await search_text(guest, q) == ([name], None)
 
 
 @pytest.mark.parametrize("q", ["пр-т Абая д. 15a", "Абай даңғылы 15а", "ул. Абая"])
 async def test_street_type_words_are_ignored(editor, guest, q):
     await create_organization(editor, name="Шипа", address="проспект Абая (Абай), 15а")
 
-    assert await search(guest, q) == (["Шипа"], None)
+    assert await search_text(guest, q) == (["Шипа"], None)
 
 
 async def test_middle_of_a_word_is_not_an_exact_match(editor, guest):
     await create_organization(editor, name="Алма-Фарм")
 
-    assert await search(guest, "арм") == (["Алма-Фарм"], "фарм")
+    assert await search_text(guest, "арм") == (["Алма-Фарм"], "фарм")
 
 
 @pytest.mark.parametrize("q", ["аптека", "дәріхана", "здоровье", "доставки", "евро аптека достык"])
@@ -62,7 +62,7 @@ async def test_each_word_may_match_another_field(editor, guest, q):
         editor, name="Еврофарма", categoryIds=[category["id"]], tags=["доставка"]
     )
 
-    assert await search(guest, q) == (["Еврофарма"], None)
+    assert await search_text(guest, q) == (["Еврофарма"], None)
 
 
 @pytest.mark.parametrize(
@@ -124,20 +124,20 @@ async def test_pages_follow_tiers_then_rating(editor, user, guest, limit):
 async def test_query_without_matches_is_corrected(editor, guest, name, q, expected_correction):
     await create_organization(editor, name=name)
 
-    assert await search(guest, q) == ([name], expected_correction)
+    assert await search_text(guest, q) == ([name], expected_correction)
 
 
 async def test_typo_is_corrected_to_another_inflection_of_a_category(editor, guest):
     category = await create_category(editor)
     await create_organization(editor, name="Еврофарма", categoryIds=[category["id"]])
 
-    assert await search(guest, "аптнка") == (["Еврофарма"], "аптека")
+    assert await search_text(guest, "аптнка") == (["Еврофарма"], "аптека")
 
 
 async def test_correction_is_a_word_rather_than_a_stem(editor, guest):
     await create_organization(editor, name="Арман", tags=["ресторан"])
 
-    assert await search(guest, "ресторн") == (["Арман"], "ресторан")
+    assert await search_text(guest, "ресторн") == (["Арман"], "ресторан")
 
 
 async def test_later_pages_keep_the_correction(editor, guest):
@@ -151,20 +151,20 @@ async def test_word_whose_matches_are_closed_is_not_corrected(editor, guest):
     await create_organization(editor, name="Банк", hours=build_daily_hours("20:00", "21:00"))
     await create_organization(editor, name="Бант", hours=build_daily_hours("09:00", "21:00"))
 
-    assert await search(guest, "банк", openNow=True) == ([], None)
+    assert await search_text(guest, "банк", openNow=True) == ([], None)
 
 
 async def test_tag_search_is_not_corrected(editor, guest):
     await create_organization(editor, tags=["парковка"])
 
-    assert await search(guest, "парквка", mode="tags") == ([], None)
+    assert await search_text(guest, "парквка", mode="tags") == ([], None)
 
 
 @pytest.mark.parametrize("q", ["%", "_", "'", ":*", "&", "\0", "!(|", "\\", "я" * 200])
 async def test_special_characters_are_never_a_wildcard(editor, guest, q):
     await create_organization(editor, name="Юбилейный бутик")
 
-    assert await search(guest, q) == ([], None)
+    assert await search_text(guest, q) == ([], None)
 
 
 @pytest.mark.parametrize(

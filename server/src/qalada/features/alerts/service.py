@@ -6,12 +6,12 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from qalada.core.errors import NotFoundError, UnauthorizedError
+from qalada.core.errors import NotFoundError
 from qalada.core.pagination import Page
+from qalada.features.accounts.locking import lock_account
 from qalada.features.alerts.schemas import Alert, AlertInput
 from qalada.models.alert import RateAlert
 from qalada.models.quote import QuoteSymbol
-from qalada.models.user import User
 
 
 async def list_alerts(connection: AsyncConnection, user_id: UUID) -> Page[Alert]:
@@ -25,7 +25,7 @@ async def save_alert(
     connection: AsyncConnection, user_id: UUID, alert_id: UUID, alert: AlertInput
 ) -> Alert:
     """Save under `alert_id`, or update the user's alert that has the same symbol and window."""
-    await lock_user(connection, user_id)
+    await lock_account(connection, user_id, exclusive=True)
     owner_id = await connection.scalar(select(RateAlert.user_id).where(RateAlert.id == alert_id))
     if owner_id not in (None, user_id):
         raise NotFoundError
@@ -60,10 +60,3 @@ async def delete_alert(connection: AsyncConnection, user_id: UUID, alert_id: UUI
     )
     if result.rowcount == 0:
         raise NotFoundError
-
-
-async def lock_user(connection: AsyncConnection, user_id: UUID) -> None:
-    """Serialize the saves of one user, and keep the account from being deleted meanwhile."""
-    statement = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if await connection.scalar(statement) is None:
-        raise UnauthorizedError

@@ -58,8 +58,12 @@ async def require_contributor(user: CurrentUser) -> Account:
     return user
 
 
+def is_editor(user: Account | None) -> bool:
+    return user is not None and user.role is Role.EDITOR
+
+
 async def require_editor(user: CurrentUser) -> Account:
-    if user.role is not Role.EDITOR:
+    if not is_editor(user):
         raise ForbiddenError
     return user
 

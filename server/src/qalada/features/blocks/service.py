@@ -1,18 +1,27 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.orm import InstrumentedAttribute
 
 from qalada.core.errors import InvalidFieldsError, NotFoundError
+from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.language import Message
-from qalada.core.pagination import TIME_AND_ID, Page, PageQuery, create_page, decode_cursor
+from qalada.core.pagination import Page, PageQuery, create_page
 from qalada.features.blocks.schemas import BlockedUser
 from qalada.models.user import User, UserBlock
 from qalada.runtime import Runtime
 
 SELF_BLOCK = Message(ru="Нельзя заблокировать самого себя.", kk="Өзіңізді бұғаттай алмайсыз.")
+
+
+def is_blocked_by_viewer(author_id: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """The statement needs the parameter `viewer_id`."""
+    return exists().where(
+        UserBlock.user_id == bindparam("viewer_id"), UserBlock.blocked_user_id == author_id
+    )
 
 
 async def list_blocks(
@@ -22,13 +31,8 @@ async def list_blocks(
         select(User.id.label("user_id"), User.display_name, UserBlock.created_at)
         .join_from(UserBlock, User, User.id == UserBlock.blocked_user_id)
         .where(UserBlock.user_id == user_id)
-        .order_by(UserBlock.created_at.desc(), User.id.desc())
-        .limit(query.row_limit)
     )
-    if query.cursor:
-        cursor = decode_cursor(query.cursor, TIME_AND_ID)
-        statement = statement.where(tuple_(UserBlock.created_at, User.id) < cursor)
-    result = await connection.execute(statement)
+    result = await fetch_keyset_rows(connection, statement, query, UserBlock.created_at, User.id)
     items = [BlockedUser.model_validate(row) for row in result.mappings()]
     return create_page(items, query, lambda item: (item.created_at, item.user_id))
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from qalada.core.pagination import Page
 from qalada.features.accounts.locking import lock_account
-from qalada.features.auth.dependencies import CurrentEditor, OptionalUser
+from qalada.features.auth.dependencies import CurrentEditor, OptionalUser, is_editor
 from qalada.features.events import editing, service
 from qalada.features.events.schemas import (
     EditorEvent,
@@ -17,7 +17,6 @@ from qalada.features.events.schemas import (
     EventSummary,
     EventUpdate,
 )
-from qalada.models.user import Role
 from qalada.runtime import CurrentRuntime
 
 router = APIRouter(prefix="/events", tags=["events"])
@@ -34,9 +33,8 @@ async def list_events(
 
 @router.get("/{id}")
 async def get_event(id: UUID, user: OptionalUser, runtime: CurrentRuntime) -> EventDetail:
-    is_editor = user is not None and user.role is Role.EDITOR
     async with runtime.database.connect() as connection:
-        return await service.get_event(connection, runtime, id, include_drafts=is_editor)
+        return await service.get_event(connection, runtime, id, include_drafts=is_editor(user))
 
 
 @editor_router.get("")

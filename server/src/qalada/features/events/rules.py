@@ -3,14 +3,12 @@ from datetime import datetime, time, timedelta, tzinfo
 
 from qalada.core.errors import InvalidFieldsError
 from qalada.core.language import Message
+from qalada.core.validation_messages import INCOMPLETE_POSITION
 from qalada.features.events.schemas import EventCreate, EventPeriod
 
 END_BEFORE_START = Message(
     ru="Окончание должно быть позже начала.",
     kk="Аяқталу уақыты басталу уақытынан кейін болуы керек.",
-)
-INCOMPLETE_POSITION = Message(
-    ru="Укажите и широту, и долготу.", kk="Ендікті де, бойлықты да көрсетіңіз."
 )
 
 

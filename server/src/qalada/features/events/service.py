@@ -1,14 +1,13 @@
 """Events as readers see them."""
 
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.keyset import AnySelect, apply_keyset, build_keyset_parameters
 from qalada.core.pagination import Page, create_page
 from qalada.features.covers.rules import resolve_cover_urls
 from qalada.features.events.rules import get_period_bounds
@@ -47,7 +46,7 @@ DETAIL_STATEMENT = (
 @cache
 def build_list_statement(
     *, has_category: bool, has_period_end: bool, has_cursor: bool
-) -> Select[*tuple[Any, ...]]:
+) -> AnySelect:
     statement = select(*SUMMARY_COLUMNS).where(
         Event.status != EventStatus.DRAFT, Event.effective_ends_at > bindparam("period_start")
     )

@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.pagination import TIME_AND_ID, Page, PageQuery, create_page, decode_cursor
+from qalada.core.keyset import fetch_keyset_rows
+from qalada.core.pagination import Page, PageQuery, create_page
 from qalada.features.favorites.schemas import FavoriteOrganization
 from qalada.features.organizations.service import (
     SUMMARY_COLUMNS,
@@ -25,16 +26,13 @@ async def list_favorites(
         select(*SUMMARY_COLUMNS, Favorite.organization_id, Favorite.created_at)
         .join_from(Favorite, Organization)
         .where(Favorite.user_id == user_id)
-        .order_by(Favorite.created_at.desc(), Favorite.organization_id.desc())
-        .limit(query.row_limit)
     )
-    if query.cursor:
-        cursor = decode_cursor(query.cursor, TIME_AND_ID)
-        statement = statement.where(tuple_(Favorite.created_at, Favorite.organization_id) < cursor)
+    result = await fetch_keyset_rows(
+        connection, statement, query, Favorite.created_at, Favorite.organization_id
+    )
     week_time = get_week_time(runtime)
     items = [
-        FavoriteOrganization.model_validate(add_computed_fields(row, week_time))
-        for row in await connection.execute(statement)
+        FavoriteOrganization.model_validate(add_computed_fields(row, week_time)) for row in result
     ]
     return create_page(items, query, lambda item: (item.created_at, item.id))
 

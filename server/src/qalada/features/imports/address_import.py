@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import FieldValueError
 from qalada.core.settings import DatabaseSettings
-from qalada.core.validation_messages import MESSAGES_BY_ERROR_TYPE, REQUIRED
+from qalada.core.validation_messages import INCOMPLETE_POSITION, MESSAGES_BY_ERROR_TYPE, REQUIRED
 from qalada.features.geocoding.service import AddressRecord, store_addresses
 from qalada.features.imports import messages
 from qalada.features.imports.cells import parse_list, parse_position
@@ -38,7 +38,7 @@ def parse_address_row(row: TableRow, settings: DatabaseSettings) -> AddressRecor
     street, house = get_required_name(row, "street"), get_required_name(row, "house")
     position = parse_position(row.cells, settings)
     if position is None:
-        raise FieldValueError(messages.INCOMPLETE_POSITION)
+        raise FieldValueError(INCOMPLETE_POSITION)
     aliases = parse_list(row.cells.get("street_aliases", ""), ";")
     return AddressRecord(street, house, *position, street_aliases=aliases)
 
@@ -49,4 +49,4 @@ def get_required_name(row: TableRow, key: str) -> str:
         return name
     too_long = MESSAGES_BY_ERROR_TYPE["string_too_long"].format(max_length=MAX_NAME_LENGTH)
     title = ADDRESS_LAYOUT.get_title(key)
-    raise FieldValueError(messages.name_column(title, too_long if name else REQUIRED))
+    raise FieldValueError(messages.prefix_column_title(title, too_long if name else REQUIRED))

@@ -5,6 +5,7 @@ import re
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
 from qalada.core.settings import DatabaseSettings
+from qalada.core.validation_messages import INCOMPLETE_POSITION
 from qalada.features.imports import messages
 
 # A spreadsheet that expects another delimiter starts a new cell after any of these characters.
@@ -45,7 +46,7 @@ def parse_flag(text: str, column_title: Message) -> bool:
     word = text.casefold().removesuffix(".0")
     if word not in TRUE_WORDS | FALSE_WORDS:
         message = messages.INVALID_FLAG.format(value=messages.shorten_value(text))
-        raise FieldValueError(messages.name_column(column_title, message))
+        raise FieldValueError(messages.prefix_column_title(column_title, message))
     return word in TRUE_WORDS
 
 
@@ -62,7 +63,7 @@ def parse_position(cells: dict[str, str], settings: DatabaseSettings) -> tuple[f
     if "lat" not in cells and "lng" not in cells:
         return None
     if "lat" not in cells or "lng" not in cells:
-        raise FieldValueError(messages.INCOMPLETE_POSITION)
+        raise FieldValueError(INCOMPLETE_POSITION)
     lat, lng = parse_coordinate(cells["lat"]), parse_coordinate(cells["lng"])
     if settings.is_inside_city(lat, lng):
         return lat, lng

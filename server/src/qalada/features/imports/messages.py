@@ -12,7 +12,7 @@ def shorten_value(value: str) -> str:
     return line if excerpt == value else f"{line}…"
 
 
-def name_column(title: Message, message: Message) -> Message:
+def prefix_column_title(title: Message, message: Message) -> Message:
     return Message(ru=f"«{title.ru}»: {message.ru}", kk=f"«{title.kk}»: {message.kk}")
 
 
@@ -54,9 +54,6 @@ INVALID_FLAG = Message(
 INVALID_COORDINATE = Message(
     ru="Координата «{value}» не является числом. Пример: 51.1282.",
     kk="«{value}» координатасы сан емес. Мысалы: 51.1282.",
-)
-INCOMPLETE_POSITION = Message(
-    ru="Укажите и широту, и долготу.", kk="Ендікті де, бойлықты да көрсетіңіз."
 )
 SWAPPED_POSITION = Message(
     ru="Широта и долгота перепутаны местами: {lat}, {lng}.",

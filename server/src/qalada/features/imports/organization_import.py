@@ -111,7 +111,7 @@ class OrganizationImporter:
         for key in ("name", "address"):
             if key not in row.values:
                 title = ORGANIZATION_LAYOUT.get_title(key)
-                raise FieldValueError(messages.name_column(title, REQUIRED))
+                raise FieldValueError(messages.prefix_column_title(title, REQUIRED))
         if "lat" in row.values:
             return
         if self.geocoder.is_empty:

@@ -105,7 +105,7 @@ async def export_organizations(
     async with runtime.database.begin() as connection:
         await export.export_organizations(connection, path, query.format, language)
     date = runtime.now.astimezone(runtime.settings.city_timezone).date()
-    return create_file_response(path, f"organizations-{date}", query.format)
+    return create_download_response(path, f"organizations-{date}", query.format)
 
 
 @editor_router.get("/organization-template", response_class=Response, responses=FILE_RESPONSES)
@@ -113,8 +113,8 @@ async def get_organization_template(
     query: Annotated[ExportQuery, Query()], path: OutputPath, language: RequestLanguage
 ) -> Response:
     await asyncio.to_thread(export.write_template, path, query.format, language)
-    return create_file_response(path, "organizations-template", query.format)
+    return create_download_response(path, "organizations-template", query.format)
 
 
-def create_file_response(path: Path, name: str, file_format: ExportFormat) -> Response:
+def create_download_response(path: Path, name: str, file_format: ExportFormat) -> Response:
     return FileResponse(path, media_type=MEDIA_TYPES[file_format], filename=f"{name}.{file_format}")

@@ -131,4 +131,4 @@ def describe_invalid_cell(error: ValidationError) -> FieldValueError:
     detail = error.errors()[0]
     key = ORGANIZATION_LAYOUT.keys_by_header[normalize_header(str(detail["loc"][0]))]
     title = ORGANIZATION_LAYOUT.get_title(key)
-    return FieldValueError(messages.name_column(title, describe_validation_error(detail)))
+    return FieldValueError(messages.prefix_column_title(title, describe_validation_error(detail)))

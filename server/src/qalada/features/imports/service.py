@@ -4,12 +4,13 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, insert, select, tuple_, update
+from sqlalchemy import RowMapping, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
+from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.language import Language
-from qalada.core.pagination import TIME_AND_ID, Page, PageQuery, create_page, decode_cursor
+from qalada.core.pagination import Page, PageQuery, create_page
 from qalada.features.imports import messages
 from qalada.features.imports.errors import UnfinishedDryRunError
 from qalada.features.imports.report import ImportReport, Outcome
@@ -105,13 +106,9 @@ async def get_import(
 async def list_imports(
     connection: AsyncConnection, query: PageQuery
 ) -> Page[OrganizationImportSummary]:
-    statement = SELECT_IMPORTS.order_by(
-        OrganizationImport.created_at.desc(), OrganizationImport.id.desc()
-    ).limit(query.row_limit)
-    if query.cursor:
-        sort_key = tuple_(OrganizationImport.created_at, OrganizationImport.id)
-        statement = statement.where(sort_key < decode_cursor(query.cursor, TIME_AND_ID))
-    result = await connection.execute(statement)
+    result = await fetch_keyset_rows(
+        connection, SELECT_IMPORTS, query, OrganizationImport.created_at
+    )
     items = [
         OrganizationImportSummary(
             **build_summary_fields(row, ImportReport.model_validate(row["report"]))

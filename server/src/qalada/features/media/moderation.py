@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, delete, func, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.pagination import Page, create_page
 from qalada.features.media.errors import VideoNotConvertedError
 from qalada.features.media.schemas import (
@@ -45,13 +45,13 @@ async def list_items(
     connection: AsyncConnection, runtime: Runtime, query: MediaModerationQuery
 ) -> Page[ModeratedMedia]:
     """List undecided items oldest first, and decided items newest first."""
-    statement = apply_keyset(
+    result = await fetch_keyset_rows(
+        connection,
         MODERATION_STATEMENT.where(CONDITIONS[query.status]),
+        query,
         MediaItem.created_at,
-        has_cursor=bool(query.cursor),
         descending=query.status in DECIDED_FILTERS,
     )
-    result = await connection.execute(statement, build_keyset_parameters(query))
     items = [ModeratedMedia(**resolve_file_urls(row, runtime)) for row in result.mappings()]
     return create_page(items, query, lambda item: (item.created_at, item.id))
 

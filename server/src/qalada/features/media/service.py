@@ -5,14 +5,15 @@ from pathlib import Path
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import RowMapping, Select, bindparam, exists, select
+from sqlalchemy import RowMapping, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.keyset import AnySelect, apply_keyset, build_keyset_parameters, fetch_keyset_rows
 from qalada.core.pagination import Page, PageQuery, create_page
 from qalada.features.accounts.locking import lock_account
+from qalada.features.blocks.service import is_blocked_by_viewer
 from qalada.features.media.files import delete_item_files, delete_item_rows
 from qalada.features.media.rules import create_file_token, is_valid_file_token
 from qalada.features.media.schemas import OwnMedia, PublicMedia
@@ -20,7 +21,7 @@ from qalada.features.rate_limits.service import consume_rate_limit
 from qalada.features.reviews.limits import REPORT_LIMIT
 from qalada.integrations.file_storage import FileGroup
 from qalada.models.media import MediaItem, MediaReport, MediaStatus
-from qalada.models.user import User, UserBlock
+from qalada.models.user import User
 from qalada.runtime import Runtime
 
 PUBLIC_STATEMENT = select(
@@ -60,15 +61,10 @@ def resolve_file_urls(row: RowMapping, runtime: Runtime) -> dict[str, Any]:
 
 
 @cache
-def build_feed_statement(*, has_viewer: bool, has_cursor: bool) -> Select[*tuple[Any, ...]]:
+def build_feed_statement(*, has_viewer: bool, has_cursor: bool) -> AnySelect:
     statement = PUBLIC_STATEMENT.where(MediaItem.status == MediaStatus.APPROVED)
     if has_viewer:
-        statement = statement.where(
-            ~exists().where(
-                UserBlock.user_id == bindparam("viewer_id"),
-                UserBlock.blocked_user_id == MediaItem.user_id,
-            )
-        )
+        statement = statement.where(~is_blocked_by_viewer(MediaItem.user_id))
     return apply_keyset(statement, MediaItem.created_at, has_cursor=has_cursor)
 
 
@@ -87,10 +83,7 @@ async def list_own_media(
     connection: AsyncConnection, runtime: Runtime, query: PageQuery, user_id: UUID
 ) -> Page[OwnMedia]:
     statement = OWN_STATEMENT.where(MediaItem.user_id == user_id)
-    result = await connection.execute(
-        apply_keyset(statement, MediaItem.created_at, has_cursor=bool(query.cursor)),
-        build_keyset_parameters(query),
-    )
+    result = await fetch_keyset_rows(connection, statement, query, MediaItem.created_at)
     items = [OwnMedia(**resolve_file_urls(row, runtime)) for row in result.mappings()]
     return create_page(items, query, lambda item: (item.created_at, item.id))
 

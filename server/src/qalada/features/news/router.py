@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from qalada.core.pagination import Page
 from qalada.features.accounts.locking import lock_account
-from qalada.features.auth.dependencies import CurrentEditor, OptionalUser
+from qalada.features.auth.dependencies import CurrentEditor, OptionalUser, is_editor
 from qalada.features.news import editing, service
 from qalada.features.news.schemas import (
     EditorNewsArticle,
@@ -17,7 +17,6 @@ from qalada.features.news.schemas import (
     NewsSummary,
     NewsUpdate,
 )
-from qalada.models.user import Role
 from qalada.runtime import CurrentRuntime
 
 router = APIRouter(prefix="/news", tags=["news"])
@@ -34,9 +33,10 @@ async def list_news(
 
 @router.get("/{id}")
 async def get_article(id: UUID, user: OptionalUser, runtime: CurrentRuntime) -> NewsArticle:
-    is_editor = user is not None and user.role is Role.EDITOR
     async with runtime.database.connect() as connection:
-        return await service.get_article(connection, runtime, id, include_unpublished=is_editor)
+        return await service.get_article(
+            connection, runtime, id, include_unpublished=is_editor(user)
+        )
 
 
 @editor_router.get("")

@@ -1,14 +1,13 @@
 """News as readers see it."""
 
 from functools import cache
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.keyset import AnySelect, apply_keyset, build_keyset_parameters
 from qalada.core.pagination import Page, create_page
 from qalada.features.covers.rules import resolve_cover_urls
 from qalada.features.news.rules import is_public
@@ -32,7 +31,7 @@ ARTICLE_STATEMENT = select(*SUMMARY_COLUMNS, NewsItem.body_md).where(
 
 # Building a statement costs about as much as running it, so each shape is built once.
 @cache
-def build_list_statement(*, has_scope: bool, has_cursor: bool) -> Select[*tuple[Any, ...]]:
+def build_list_statement(*, has_scope: bool, has_cursor: bool) -> AnySelect:
     statement = select(*SUMMARY_COLUMNS).where(
         NewsItem.status == NewsStatus.PUBLISHED, NewsItem.published_at <= bindparam("now")
     )

@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import delete, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.pagination import TIME_AND_ID, Page, create_page, decode_cursor
+from qalada.core.keyset import fetch_keyset_rows
+from qalada.core.pagination import Page, create_page
 from qalada.core.versioning import lock_version
 from qalada.features.organizations.errors import OrganizationInUseError
 from qalada.features.organizations.indexing import OrganizationRecord
@@ -39,19 +40,13 @@ from qalada.runtime import Runtime
 async def list_organizations(
     connection: AsyncConnection, runtime: Runtime, query: EditorOrganizationQuery
 ) -> Page[EditorOrganizationSummary]:
-    statement = (
-        select(*SUMMARY_COLUMNS, Organization.updated_at, Organization.version)
-        .where(Organization.is_archived == query.is_archived)
-        .order_by(Organization.updated_at.desc(), Organization.id.desc())
-        .limit(query.row_limit)
+    statement = select(*SUMMARY_COLUMNS, Organization.updated_at, Organization.version).where(
+        Organization.is_archived == query.is_archived
     )
     if query.q:
         text_query = parse_text_query(query.q, SearchMode.ALL)
         statement = statement.where(matches_tsquery(text_query.prefix_tsquery))
-    if query.cursor:
-        cursor = decode_cursor(query.cursor, TIME_AND_ID)
-        statement = statement.where(tuple_(Organization.updated_at, Organization.id) < cursor)
-    result = await connection.execute(statement)
+    result = await fetch_keyset_rows(connection, statement, query, Organization.updated_at)
     week_time = get_week_time(runtime)
     items = [
         EditorOrganizationSummary.model_validate(add_computed_fields(row, week_time))

@@ -49,7 +49,7 @@ UNKNOWN_CATEGORY = Message(
     kk="Мұндай санат енді жоқ. Басқасын таңдаңыз.",
 )
 
-Row = Mapping[Any, Any]
+ColumnValues = Mapping[Any, Any]
 
 
 def has_id_in(organization_ids: Sequence[UUID]) -> ColumnElement[bool]:
@@ -109,7 +109,7 @@ async def write_organizations(
 
 
 async def upsert_rows(
-    connection: AsyncConnection, rows: Sequence[Row], now: datetime, *, is_edit: bool
+    connection: AsyncConnection, rows: Sequence[ColumnValues], now: datetime, *, is_edit: bool
 ) -> None:
     names = list(rows[0])
     source = func.json_populate_recordset(
@@ -144,7 +144,7 @@ async def add_vocabulary(connection: AsyncConnection, words: Iterable[str]) -> N
 
 
 async def update_usage_counts(
-    connection: AsyncConnection, *, removed: Iterable[Row], added: Iterable[Row]
+    connection: AsyncConnection, *, removed: Iterable[ColumnValues], added: Iterable[ColumnValues]
 ) -> None:
     """Adjust the counts of tags and categories. Each row holds the `USAGE_COLUMNS`."""
     tag_deltas: Counter[str] = Counter()

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import InstrumentedAttribute
 
-from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.pagination import Page, create_page
 from qalada.core.text import normalize_text, split_words
 from qalada.features.covers.rules import get_stored_cover_url, resolve_cover_urls
@@ -34,10 +34,7 @@ async def list_publications(
     )
     if query.status:
         statement = statement.where(model.status == query.status)
-    result = await connection.execute(
-        apply_keyset(statement, model.updated_at, has_cursor=bool(query.cursor)),
-        build_keyset_parameters(query),
-    )
+    result = await fetch_keyset_rows(connection, statement, query, model.updated_at)
     items = [
         summary_type(**resolve_cover_urls(row, runtime.settings.public_url))
         for row in result.mappings()

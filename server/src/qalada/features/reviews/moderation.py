@@ -4,9 +4,10 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
+from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.pagination import Page
 from qalada.features.reviews.ratings import recount_ratings
-from qalada.features.reviews.reading import OWN_REVIEW_STATEMENT, fetch_review_page
+from qalada.features.reviews.reading import OWN_REVIEW_STATEMENT, create_review_page
 from qalada.features.reviews.schemas import ModeratedReview, ReviewModerationQuery
 from qalada.features.reviews.service import lock_reviewed_organization
 from qalada.models.review import Review, ReviewReport, ReviewStatus
@@ -22,7 +23,8 @@ async def list_reviews(
     connection: AsyncConnection, query: ReviewModerationQuery
 ) -> Page[ModeratedReview]:
     statement = MODERATION_STATEMENT.where(Review.status == query.status)
-    return await fetch_review_page(connection, statement, query, ModeratedReview)
+    result = await fetch_keyset_rows(connection, statement, query, Review.created_at)
+    return create_review_page(result, query, ModeratedReview)
 
 
 async def moderate_review(

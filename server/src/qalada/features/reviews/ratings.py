@@ -6,13 +6,13 @@ Every write to reviews locks the user, then the organization, and recounts befor
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, delete, func, literal, select, update
-from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy import delete, func, select, update
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from qalada.features.organizations.storage import has_id_in
 from qalada.models.organization import Organization
 from qalada.models.review import Review, ReviewStatus
-from qalada.models.user import User
 
 
 async def recount_ratings(connection: AsyncConnection, organization_ids: Sequence[UUID]) -> None:
@@ -29,7 +29,7 @@ async def recount_ratings(connection: AsyncConnection, organization_ids: Sequenc
             Review,
             (Review.organization_id == Organization.id) & (Review.status != ReviewStatus.HIDDEN),
         )
-        .where(Organization.id == any_(literal(organization_ids, ARRAY(Uuid))))
+        .where(has_id_in(organization_ids))
         .group_by(Organization.id)
         .subquery()
     )
@@ -45,8 +45,7 @@ async def recount_ratings(connection: AsyncConnection, organization_ids: Sequenc
 
 
 async def delete_user_reviews(connection: AsyncConnection, user_id: UUID) -> None:
-    """Delete every review of `user_id`, and block new ones until the transaction ends."""
-    await connection.execute(select(User.id).where(User.id == user_id).with_for_update())
+    """Delete every review of `user_id`, whose row the caller has locked."""
     organization_ids = await connection.scalars(
         select(Organization.id)
         .join(Review)

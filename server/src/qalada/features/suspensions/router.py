@@ -1,3 +1,4 @@
+from enum import Enum
 from typing import Annotated
 from uuid import UUID
 
@@ -9,7 +10,7 @@ from qalada.features.suspensions.schemas import ModeratedUser, UserQuery
 from qalada.runtime import CurrentRuntime
 
 # Both moderation lists show the author's suspension.
-SUSPENSION_TAGS = ("media", "reviews")
+DEPENDENT_TAGS: list[str | Enum] = ["media", "reviews"]
 
 editor_router = APIRouter(prefix="/users", tags=["account"])
 
@@ -22,13 +23,13 @@ async def list_users(
         return await service.list_users(connection, query)
 
 
-@editor_router.put("/{id}/suspension", status_code=204, tags=[*SUSPENSION_TAGS])
+@editor_router.put("/{id}/suspension", status_code=204, tags=DEPENDENT_TAGS)
 async def suspend_user(id: UUID, runtime: CurrentRuntime) -> None:
     async with runtime.database.begin() as connection:
         await service.set_suspension(connection, id, is_suspended=True)
 
 
-@editor_router.delete("/{id}/suspension", status_code=204, tags=[*SUSPENSION_TAGS])
+@editor_router.delete("/{id}/suspension", status_code=204, tags=DEPENDENT_TAGS)
 async def lift_suspension(id: UUID, runtime: CurrentRuntime) -> None:
     async with runtime.database.begin() as connection:
         await service.set_suspension(connection, id, is_suspended=False)

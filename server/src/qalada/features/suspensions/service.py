@@ -6,7 +6,7 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import NotFoundError
-from qalada.core.keyset import apply_keyset, build_keyset_parameters
+from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.pagination import Page, create_page
 from qalada.features.suspensions.schemas import ModeratedUser, UserQuery
 from qalada.models.user import User
@@ -18,10 +18,7 @@ async def list_users(connection: AsyncConnection, query: UserQuery) -> Page[Mode
     statement = select(*USER_COLUMNS)
     if query.suspended is not None:
         statement = statement.where(User.is_suspended == query.suspended)
-    result = await connection.execute(
-        apply_keyset(statement, User.created_at, has_cursor=bool(query.cursor)),
-        build_keyset_parameters(query),
-    )
+    result = await fetch_keyset_rows(connection, statement, query, User.created_at)
     items = [ModeratedUser.model_validate(row) for row in result.mappings()]
     return create_page(items, query, lambda item: (item.created_at, item.id))
 

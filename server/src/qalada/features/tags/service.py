@@ -55,7 +55,7 @@ async def get_tag(connection: AsyncConnection, tag_id: UUID) -> EditorTag:
 
 async def create_tag(connection: AsyncConnection, tag: TagCreate) -> EditorTag:
     await lock_directory(connection)
-    await check_label_is_free(connection, tag.label)
+    await check_label_is_unique(connection, tag.label)
     result = await connection.execute(
         insert(Tag)
         .values(label=tag.label, normalized_label=normalize_text(tag.label))
@@ -74,7 +74,7 @@ async def rename_tag(
     if tag.label == stored.label:
         await connection.execute(statement)
     else:
-        await check_label_is_free(connection, tag.label)
+        await check_label_is_unique(connection, tag.label)
         # Rewriting the organizations counts each of them under the new label.
         await connection.execute(
             statement.values(
@@ -110,7 +110,7 @@ async def delete_tag(
     await replace_label(connection, runtime, label, replacement_label)
 
 
-async def check_label_is_free(connection: AsyncConnection, label: str) -> None:
+async def check_label_is_unique(connection: AsyncConnection, label: str) -> None:
     if await connection.scalar(select(exists().where(Tag.label == label))):
         raise DuplicateTagError
 
