@@ -8,7 +8,6 @@ from qalada.features.covers.rules import COVER_PATH_PREFIX, get_thumb_url
 from qalada.features.covers.schemas import CoverImage
 from qalada.features.media.decoding import run_decoder
 from qalada.features.media.errors import UnsupportedImageError
-from qalada.features.media.photos import convert_photo
 from qalada.integrations.file_storage import FileGroup
 from qalada.models.cover import Cover
 from qalada.runtime import Runtime
@@ -21,6 +20,9 @@ THUMB_BOUNDS = (800, 1600)
 
 
 async def create_cover(runtime: Runtime, upload: Upload) -> CoverImage:
+    # A process that serves only reads does not load Pillow.
+    from qalada.features.media.photos import convert_photo
+
     photo = await run_decoder(lambda: convert_photo(upload, IMAGE_BOUNDS, THUMB_BOUNDS))
     if photo is None:
         raise UnsupportedImageError

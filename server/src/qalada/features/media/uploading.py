@@ -20,7 +20,6 @@ from qalada.features.media.files import (
     mark_orphaned,
     unmark_orphaned,
 )
-from qalada.features.media.photos import convert_photo
 from qalada.features.media.rules import PHOTO_BOUNDS, THUMB_BOUNDS
 from qalada.features.media.schemas import MediaUploadFields, OwnMedia
 from qalada.features.media.service import OWN_STATEMENT, resolve_file_urls
@@ -101,9 +100,11 @@ async def create_item(
 
 def prepare_media(upload: Upload) -> PreparedMedia:
     """Identify `upload` by its content. A photo is converted here, a video by the worker."""
+    # Pillow takes 6 MB and FFmpeg 13 MB, which a process that serves only reads does not need.
+    from qalada.features.media.photos import convert_photo
+
     photo = convert_photo(upload, PHOTO_BOUNDS, THUMB_BOUNDS)
     if photo is None:
-        # FFmpeg takes 13 MB, which a process that serves only reads does not need.
         from qalada.features.media.video_probe import probe_video
 
         original_id = generate_file_name("original")

@@ -70,7 +70,7 @@ async def rank_offices(
     )
     week_time = WeekTime(now, runtime.settings.city_timezone)
     offices = [
-        RankedOffice(**row._asdict(), open_status=week_time.get_open_status(row.open_bounds))
+        RankedOffice(**row._mapping, open_status=week_time.get_open_status(row.open_bounds))
         for row in result
     ]
     if query.open_now:

@@ -54,7 +54,7 @@ def get_week_time(runtime: Runtime) -> WeekTime:
 
 def add_computed_fields(row: Row[*tuple[Any, ...]], week_time: WeekTime) -> dict[str, Any]:
     """Return `row`, which holds the `SUMMARY_COLUMNS`, with its average and open status."""
-    fields = row._asdict()
+    fields = {**row._mapping}
     fields["rating_average"] = format_rating_average(fields["rating_sum"], fields["rating_count"])
     fields["open_status"] = week_time.get_open_status(fields["open_bounds"])
     return fields

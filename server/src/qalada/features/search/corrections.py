@@ -10,7 +10,7 @@ from qalada.core.text import normalize_text
 from qalada.features.search.conditions import matches_tsquery
 from qalada.features.search.lexemes import STEM_MARKER, is_correctable, stem_word
 from qalada.features.search.spelling import generate_edits, switch_layouts, transliterate_text
-from qalada.features.search.text_query import SearchMode, parse_text_query
+from qalada.features.search.text_query import SearchMode, build_tsquery, split_query_words
 from qalada.models.organization import Organization, VocabularyWord
 
 # One or two letters are a prefix of something in every layout and alphabet.
@@ -75,7 +75,10 @@ async def count_matches(
     unique_texts = list(dict.fromkeys(texts))
     if not unique_texts:
         return {}
-    tsqueries = [parse_text_query(text, mode).prefix_tsquery for text in unique_texts]
+    tsqueries = [
+        build_tsquery(split_query_words(normalize_text(text)), mode, match_suffix="*")
+        for text in unique_texts
+    ]
     counts = await connection.scalars(MATCH_COUNTS_STATEMENT, {"tsqueries": tsqueries})
     return {text: count for text, count in zip(unique_texts, counts, strict=True) if count}
 

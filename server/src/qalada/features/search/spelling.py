@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator, Mapping
-from itertools import islice, product
+from itertools import islice
 from string import ascii_lowercase
 
 from qalada.core.text import CYRILLIC_LETTER
@@ -90,8 +90,8 @@ def generate_edits(word: str) -> set[str]:
     """Return the words that are one insertion, deletion, replacement or swap away from `word`."""
     alphabet = CYRILLIC_ALPHABET if CYRILLIC_LETTER.search(word) else ascii_lowercase
     splits = [(word[:index], word[index:]) for index in range(len(word) + 1)]
-    edits = {head + tail[1:] for head, tail in splits}
-    edits.update(head + tail[1:2] + tail[:1] + tail[2:] for head, tail in splits)
-    for (head, tail), letter in product(splits, alphabet):
-        edits.update((head + letter + tail, head + letter + tail[1:]))
+    cuts = [(head, tail[1:]) for head, tail in splits]
+    edits = {head + tail for head, tail in cuts}
+    edits |= {head + tail[1:2] + tail[:1] + tail[2:] for head, tail in splits}
+    edits |= {f"{head}{letter}{tail}" for head, tail in splits + cuts for letter in alphabet}
     return edits - {word}
