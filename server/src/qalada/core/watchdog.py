@@ -64,11 +64,16 @@ class Watchdog:
     async def run_probe(self) -> None:
         # Connections opened during the probe belong to a server that has come back.
         connections = list(self.connections)
-        # On this event loop, a CPU-bound job could make the probe time out.
-        self.is_server_responsive = await asyncio.to_thread(
-            lambda: asyncio.run(self.probe_server())
-        )
+        has_answered = await self.probe_in_thread()
+        if not has_answered and self.is_server_responsive:
+            # A busy machine can miss one probe, and closing the connections aborts their work.
+            has_answered = await self.probe_in_thread()
+        self.is_server_responsive = has_answered
         if not self.is_server_responsive:
             logger.error("database_unresponsive")
             for connection in connections:
                 connection.terminate()
+
+    async def probe_in_thread(self) -> bool:
+        """On this event loop, a CPU-bound job could make the probe time out."""
+        return await asyncio.to_thread(lambda: asyncio.run(self.probe_server()))
