@@ -10,6 +10,10 @@ INVALID_VALUE = Message(ru="Недопустимое значение.", kk="М�
 INCOMPLETE_POSITION = Message(
     ru="Укажите и широту, и долготу.", kk="Ендікті де, бойлықты да көрсетіңіз."
 )
+POSITION_REQUIRED = Message(
+    ru="Для сортировки по расстоянию нужно ваше местоположение.",
+    kk="Қашықтық бойынша сұрыптау үшін орналасқан жеріңіз қажет.",
+)
 
 MESSAGES_BY_ERROR_TYPE = {
     "missing": REQUIRED,

@@ -105,3 +105,10 @@ async def test_pins_are_truncated_at_5000(runtime, guest):
     page = get_json(await guest.get("/organizations/pins"))
 
     assert (len(page["items"]), page["truncated"]) == (5000, True)
+
+
+@pytest.mark.parametrize("params", [{"q": "щщщщщ"}, {"tags": "wi-fi"}, {"openNow": True}])
+async def test_nearest_first_without_matches_is_an_empty_page(editor, guest, params):
+    await create_organization(editor)
+
+    assert await search_names(guest, sort="distance", **POSITION, **params) == []

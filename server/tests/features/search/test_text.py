@@ -140,6 +140,17 @@ async def test_correction_is_a_word_rather_than_a_stem(editor, guest):
     assert await search_text(guest, "ресторн") == (["Арман"], "ресторан")
 
 
+@pytest.mark.parametrize(
+    ("q", "expected"),
+    [("аптека кофе", ([], None)), ("аптека кошн", (["Аптека"], "аптека коше"))],
+)
+async def test_only_an_unknown_word_is_corrected_to_a_street_type(editor, guest, q, expected):
+    await create_organization(editor, name="Аптека")
+    await create_organization(editor, name="Кофе", address="Абай көше, 1")
+
+    assert await search_text(guest, q) == expected
+
+
 async def test_later_pages_keep_the_correction(editor, guest):
     for number in range(3):
         await create_organization(editor, name=f"Аптека {number}")

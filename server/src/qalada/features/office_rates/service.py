@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import InvalidFieldsError, NotFoundError
 from qalada.core.pagination import Page
+from qalada.core.validation_messages import POSITION_REQUIRED
 from qalada.features.office_rates import rules
-from qalada.features.office_rates.errors import POSITION_REQUIRED
 from qalada.features.office_rates.schemas import (
     OfficeRanking,
     OfficeRateItem,

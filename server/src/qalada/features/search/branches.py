@@ -10,7 +10,6 @@ from sqlalchemy import (
     ColumnElement,
     Double,
     Integer,
-    Select,
     Text,
     and_,
     bindparam,
@@ -23,10 +22,10 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute
 
+from qalada.core.keyset import AnySelect
 from qalada.features.search.conditions import matches_tsquery, matches_tsquery_by_index
 from qalada.models.organization import Organization
 
-AnySelect = Select[*tuple[Any, ...]]
 Column = ColumnElement[Any] | InstrumentedAttribute[Any]
 
 # An ordered index is fastest for frequent matches, but the planner would walk all of it for

@@ -10,7 +10,12 @@ from qalada.core.text import normalize_text
 from qalada.features.search.conditions import matches_tsquery
 from qalada.features.search.lexemes import STEM_MARKER, is_correctable, stem_word
 from qalada.features.search.spelling import generate_edits, switch_layouts, transliterate_text
-from qalada.features.search.text_query import SearchMode, build_tsquery, split_query_words
+from qalada.features.search.text_query import (
+    STREET_TYPE,
+    SearchMode,
+    build_tsquery,
+    split_query_words,
+)
 from qalada.models.organization import Organization, VocabularyWord
 
 # One or two letters are a prefix of something in every layout and alphabet.
@@ -106,5 +111,7 @@ async def find_typo_candidates(connection: AsyncConnection, words: Sequence[str]
             candidates += [
                 " ".join([*words[:index], replacement, *words[index + 1 :]])
                 for replacement in replacements
+                # A search ignores street types, so this would only drop a correctly spelled word.
+                if not (word in known_words and STREET_TYPE.fullmatch(replacement))
             ]
     return candidates[:MAX_TYPO_CANDIDATE_COUNT]

@@ -7,8 +7,8 @@ from sqlalchemy import Executable, Row
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import InvalidFieldsError
-from qalada.core.language import Message
 from qalada.core.pagination import decode_cursor, encode_cursor
+from qalada.core.validation_messages import POSITION_REQUIRED
 from qalada.features.organizations.hours import WeekTime
 from qalada.features.organizations.service import add_computed_fields, get_week_time
 from qalada.features.search.branches import FilterShape, Order, Tier
@@ -31,11 +31,6 @@ MAX_PIN_COUNT = 5000
 # Tier, rating, distance and ID.
 SORT_KEY: TypeAdapter[tuple[Tier, float, float, UUID]] = TypeAdapter(
     tuple[Tier, FiniteFloat, FiniteFloat, UUID]
-)
-
-POSITION_REQUIRED = Message(
-    ru="Для сортировки по расстоянию нужно ваше местоположение.",
-    kk="Қашықтық бойынша сұрыптау үшін орналасқан жеріңіз қажет.",
 )
 
 

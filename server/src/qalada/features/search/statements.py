@@ -13,11 +13,11 @@ from sqlalchemy import (
     union,
 )
 
+from qalada.core.keyset import AnySelect
 from qalada.features.organizations.service import SUMMARY_COLUMNS
 from qalada.features.search.branches import (
     HAS_PREFIXES,
     ROW_LIMIT,
-    AnySelect,
     FilterShape,
     Order,
     Tier,
