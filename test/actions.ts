@@ -23,3 +23,12 @@ export async function completeSignIn(email = 'user@example.com', getCode = async
   await screen.findByText('Введите код из письма');
   await enterText('Код из письма', await getCode());
 }
+
+/** Lets `action` meet a 401, then signs in again. `server` is the memory server. */
+export async function signInAfterRejection(server, action: () => Promise<unknown>) {
+  server.fault = 'unauthorized';
+  await action();
+  await screen.findByLabelText('Электронная почта');
+  server.fault = 'none';
+  await completeSignIn();
+}

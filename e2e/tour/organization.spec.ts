@@ -51,6 +51,13 @@ defineScene('organization-archived', async (app) => {
   await app.waitForText(/Организация в архиве/);
 });
 
+defineScene('organization-offline', async (app) => {
+  await app.overrideResponse(/\/(reviews|rates)$/);
+  await openOrganization(app, 'Алтын Exchange');
+  await app.page.evaluate(() => window.preview.device.network.setHasNetwork(false));
+  await app.page.getByText(/Отзывы загрузятся/).scrollIntoViewIfNeeded();
+});
+
 defineScene('organization-loading', async (app) => {
   await app.overrideResponse(/^\/organizations\//);
   await app.open('/organizations/loading');

@@ -9,7 +9,7 @@ import {
   selectPosition,
   selectPositionStatus,
 } from '@/store/userPosition';
-import { formatDistance, measureDistance, roundPosition } from '@/utils/distance';
+import { roundPosition } from '@/utils/distance';
 import type { Coordinates } from '@/utils/region';
 import { showErrorToast } from '@/utils/toast';
 
@@ -51,10 +51,4 @@ export function useUserPosition(): UserPosition {
   }
 
   return { status, position, roundedPosition, requestPosition };
-}
-
-/** "650 м", or undefined while the user's position is unknown. */
-export function useDistanceText(destination: Coordinates): string | undefined {
-  const { position } = useUserPosition();
-  return position && formatDistance(measureDistance(position, destination));
 }

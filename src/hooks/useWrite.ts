@@ -12,7 +12,7 @@ import { useAppStore } from '@/store/hooks';
 import { selectIsSessionExpired, selectIsSignedIn } from '@/store/session';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
 
-interface WriteOptions {
+export interface WriteOptions {
   successMessage?: string;
   /** Shows `error` in the screen and returns true; otherwise it appears in a toast. */
   showError?: (error: ApiError) => boolean;

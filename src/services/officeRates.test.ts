@@ -1,4 +1,10 @@
-import { findBestOffice, findBestRate, isRateStale, removeExpiredRates } from './officeRates';
+import {
+  findBestOffice,
+  findBestRate,
+  findClusterRate,
+  isRateStale,
+  removeExpiredRates,
+} from './officeRates';
 
 import { buildOffice, HOUR_MS } from '@test/factories/rates';
 
@@ -53,4 +59,20 @@ test.each([
   ];
 
   expect(findBestRate(offices, side, NOW)).toBe(expected);
+});
+
+test.each([
+  ['is available', {}, '469.00'],
+  ['is closed', { openStatus: openingInOneHour }, '469.90'],
+  ['has a stale rate', { staleAt: '2027-01-10T08:00:00Z' }, '469.90'],
+])('a cluster whose cheapest office %s (%j) shows %s', (_case, fields, expected) => {
+  const offices = [buildOffice({}, NOW), buildOffice({ sell: '469.00', ...fields }, NOW)];
+  expect(findClusterRate(offices, 'sell', NOW)).toBe(expected);
+});
+
+test('a cluster of closed offices shows the most favourable of their rates', () => {
+  const offices = ['467.00', '468.50'].map((buy) =>
+    buildOffice({ buy, openStatus: openingInOneHour }, NOW),
+  );
+  expect(findClusterRate(offices, 'buy', NOW)).toBe('468.50');
 });

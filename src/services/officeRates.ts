@@ -8,6 +8,7 @@ import { resolveOpenState } from '@/utils/openStatus';
 export const RATE_SIDES = ['buy', 'sell'] as const;
 export type RateSide = (typeof RATE_SIDES)[number];
 
+export const OFFICE_SORTS = { buy: 'bestBuy', sell: 'bestSell' } as const;
 const BEST_FLAGS = { buy: 'isBestBuy', sell: 'isBestSell' } as const;
 
 export function isRateStale({ staleAt }: Pick<OfficeRateItem, 'staleAt'>, now: number): boolean {
@@ -57,6 +58,17 @@ export function findBestRate(
     findBestOffice(offices, side, now) ??
     [...offices].sort((first, second) => compareRates(first, second, side))[0];
   return office?.[side];
+}
+
+/** The most favourable rate among `offices`, preferring the fresh rates of those not closed. */
+export function findClusterRate(offices: RankedOffice[], side: RateSide, now: number): string {
+  const availableOffices = offices.filter(
+    (office) => !isRateStale(office, now) && resolveOpenState(office.openStatus, now) !== 'closed',
+  );
+  const candidates = availableOffices.length > 0 ? availableOffices : offices;
+  return candidates.reduce((best, office) =>
+    compareRates(office, best, side) < 0 ? office : best,
+  )[side];
 }
 
 /** Whether an open status or a best flag in `offices` has expired since the server sent it. */

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDevice } from '@dev/device';
-import { completeSignIn, enterText, press } from '@test/actions';
+import { completeSignIn, enterText, press, signInAfterRejection } from '@test/actions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import { buildAlert, buildQuote } from '@test/factories/rates';
 import { setUpMemoryServer } from '@test/memoryServer';
@@ -94,14 +94,21 @@ describe('alert setup', () => {
   test('a 401 leads to the sign-in and back to the typed threshold', async () => {
     await openSetup();
     await enterText(THRESHOLD_LABEL, '0,75');
-    server.fault = 'unauthorized';
-    await press('Сохранить');
-    await screen.findByLabelText('Электронная почта');
-    server.fault = 'none';
 
-    await completeSignIn();
+    await signInAfterRejection(server, () => press('Сохранить'));
 
     expect(await screen.findByLabelText(THRESHOLD_LABEL)).toHaveDisplayValue('0,75');
+  });
+
+  test('another account that signs in after a 401 does not get the open form', async () => {
+    const { store } = await openSetup();
+    acceptSignIn(server, buildSession({ id: 'user-3' }));
+
+    await signInAfterRejection(server, () => press('Сохранить'));
+
+    await screen.findByRole('button', { name: 'Сообщить о резком изменении' });
+    expect(store.getState().session.user.id).toBe('user-3');
+    expect(screen.queryByLabelText(THRESHOLD_LABEL)).toBeNull();
   });
 
   test('saving offline explains and sends nothing', async () => {

@@ -106,7 +106,6 @@ describe('the start screen', () => {
 
 describe('search', () => {
   test.each([
-    ['Везде', 'all'],
     ['Название', 'name'],
     ['Адрес', 'address'],
     ['Категория', 'category'],
@@ -242,6 +241,16 @@ describe('offline after a restart', () => {
 
     expect(await screen.findByText('Арман')).toBeOnTheScreen();
     expect(screen.getByText(/Нет сети/)).toBeOnTheScreen();
+  });
+
+  test('the whole category tree is readable', async () => {
+    const app = await openDirectory();
+
+    await app.restart({ hasNetwork: false });
+    await press('Все');
+    await press('Показать подкатегории: Еда');
+
+    expect(screen.getByText('Кафе')).toBeOnTheScreen();
   });
 
   test('an opened category is found, and its rows appear on the map', async () => {

@@ -2,7 +2,7 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { completeSignIn, enterText, press } from '@test/actions';
+import { completeSignIn, enterText, press, signInAfterRejection } from '@test/actions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import { buildOrganizationDetail } from '@test/factories/organizations';
 import { buildReview } from '@test/factories/reviews';
@@ -136,6 +136,29 @@ describe('the favourite', () => {
       expect(server.getRequests('PUT /me/favorites/organization-1')).toHaveLength(1),
     );
   });
+
+  test('it is saved after the sign-in that a 401 opened', async () => {
+    server.setReply('PUT /me/favorites/organization-1', {});
+    await renderApp({ url: URL, session });
+    await screen.findByText('В избранное');
+
+    await signInAfterRejection(server, () => press('В избранное'));
+
+    await waitFor(() =>
+      expect(server.getRequests('PUT /me/favorites/organization-1')).toHaveLength(2),
+    );
+  });
+
+  test('it is dropped when another account signs in after a 401', async () => {
+    await renderApp({ url: URL, session });
+    await screen.findByText('В избранное');
+    acceptSignIn(server, buildSession({ id: 'user-3' }));
+
+    await signInAfterRejection(server, () => press('В избранное'));
+
+    await screen.findByText('В избранное');
+    expect(server.getRequests('PUT /me/favorites/organization-1')).toHaveLength(1);
+  });
 });
 
 describe('writing a review', () => {
@@ -252,12 +275,8 @@ describe('reading reviews', () => {
     await renderApp({ url: URL, session });
     await press(/Действия с отзывом/);
     await press('Заблокировать автора');
-    server.fault = 'unauthorized';
-    await press('Заблокировать');
-    await screen.findByText('Вход в Qalada');
-    server.fault = 'none';
 
-    await completeSignIn();
+    await signInAfterRejection(server, () => press('Заблокировать'));
 
     expect(await screen.findByText('Заблокировать автора?')).toBeOnTheScreen();
   });

@@ -114,17 +114,30 @@ describe('the menu', () => {
 });
 
 describe('the lists', () => {
-  test('an unopened favourite is readable after an offline start', async () => {
+  async function openFavoriteOffline() {
     const app = await renderApp({ url: '/profile', session });
     await waitFor(() =>
       expect(JSON.stringify(app.store.getState().offlineCache)).toContain('getOrganization'),
     );
-
     await app.restart({ hasNetwork: false });
     await press(/Избранное/);
     await press(/^Шипа/);
+  }
+
+  test('an unopened favourite is readable after an offline start', async () => {
+    await openFavoriteOffline();
 
     expect(await screen.findByText('+7 7172 00 00 00')).toBeOnTheScreen();
+  });
+
+  test('the reviews of an unopened favourite are announced for the reconnection', async () => {
+    server.setRows('/organizations', [
+      buildOrganizationDetail({ ratingAverage: '4.0', ratingCount: 1 }),
+    ]);
+
+    await openFavoriteOffline();
+
+    expect(await screen.findByText(/Отзывы загрузятся/)).toBeOnTheScreen();
   });
 
   test('a review is edited from the own list', async () => {

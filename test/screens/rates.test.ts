@@ -11,6 +11,12 @@ const server = setUpMemoryServer();
 
 const findRow = (name: RegExp) => screen.findByRole('button', { name });
 
+function waitForCacheKey({ store }, pattern: RegExp) {
+  return waitFor(() =>
+    expect(Object.keys(store.getState().offlineCache.entries).join()).toMatch(pattern),
+  );
+}
+
 describe('exchange offices', () => {
   const bestOffice = buildOffice({ isBestSell: true, lat: 51.2 });
   const nearOffice = buildOffice({
@@ -83,6 +89,14 @@ describe('exchange offices', () => {
     expect(await findRow(/^Самал$/)).toHaveTextContent(/468,80470,50/);
   });
 
+  test('a cluster on the map carries the best rate of its offices', async () => {
+    server.setRows('/rates/offices', [{ ...bestOffice, lat: 51.1301 }, nearOffice]);
+
+    await renderApp({ url: '/exchange-map' });
+
+    expect(await findRow(/^2 места, 469,90$/)).toBeOnTheScreen();
+  });
+
   test('an offline restart keeps the selection and the rates', async () => {
     const app = await renderApp({ url: '/rates' });
     await press('€ EUR');
@@ -99,11 +113,7 @@ describe('exchange offices', () => {
 
   test('a currency that was never opened is readable offline', async () => {
     const app = await renderApp({ url: '/rates' });
-    await waitFor(() =>
-      expect(Object.keys(app.store.getState().offlineCache.entries).join()).toMatch(
-        /RUB","sort":"bestSell/,
-      ),
-    );
+    await waitForCacheKey(app, /RUB","sort":"bestSell/);
     await app.restart({ hasNetwork: false });
 
     await press('₽ RUB');
@@ -195,6 +205,17 @@ describe('the market', () => {
     expect(server.getRequests('GET /quotes/USDKZT/history').at(-1).query.get('range')).toBe('30d');
   });
 
+  test('the quotes are readable offline after a visit to the offices', async () => {
+    server.setRows('/rates/offices', []);
+    const app = await renderApp({ url: '/rates' });
+    await waitForCacheKey(app, /listQuotes/);
+
+    await app.restart({ url: '/rates?segment=market', hasNetwork: false });
+
+    expect(await screen.findByText(/Нет сети. Данные обновлены/)).toBeOnTheScreen();
+    expect(screen.getByText('470,50 ₸')).toBeOnTheScreen();
+  });
+
   test('an unknown symbol is not found', async () => {
     await renderApp({ url: '/quotes/BTC' });
 
@@ -223,6 +244,7 @@ describe('the National Bank', () => {
   const sumRate = buildOfficialRate({
     currency: 'UZS',
     nameRu: 'Узбекский сум',
+    nameKk: 'Өзбек сомы',
     rateKzt: '3.87',
     quant: 100,
     unitRate: '0.0387',
@@ -240,7 +262,17 @@ describe('the National Bank', () => {
     ).toBeOnTheScreen();
   });
 
-  test.each(['uzs', 'СУМ узбек'])('the search %j keeps one currency', async (search) => {
+  test('every currency is readable offline after the strip was shown', async () => {
+    const app = await renderApp();
+    await waitForCacheKey(app, /listOfficialRates/);
+
+    await app.restart({ url: '/rates?segment=official', hasNetwork: false });
+
+    expect(await screen.findByText(/Нет сети. Данные обновлены/)).toBeOnTheScreen();
+    expect(screen.getByText('Узбекский сум')).toBeOnTheScreen();
+  });
+
+  test.each(['СУМ uzs', 'озбек'])('the search %j keeps one currency', async (search) => {
     await renderApp({ url: '/rates?segment=official' });
     await screen.findByText('Доллар США');
 

@@ -3,12 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OpenNowChip } from '@/components/organizations/OpenNowChip';
 import { OfficeMap } from '@/components/rates/OfficeMap';
 import { CacheBanner } from '@/components/states/CacheBanner';
 import { ErrorMessage } from '@/components/states/ErrorMessage';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Notice } from '@/components/ui/Notice';
-import { useOfficeRanking } from '@/hooks/useOfficeRanking';
+import { useOfficeRanking } from '@/hooks/rates/useOfficeRanking';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { rateSelectionChanged, selectCurrency } from '@/store/rateSelection';
 import { spacing } from '@/theme';
@@ -28,11 +29,7 @@ export default function ExchangeMapScreen(): ReactNode {
       <Stack.Screen options={{ title: t(`rates.offices.actions.${side}.${currency}`) }} />
       <View style={styles.controls}>
         <ChipRow>
-          <Chip
-            label={t('rates.offices.openNow')}
-            isSelected={isOpenOnly}
-            onPress={() => setIsOpenOnly(!isOpenOnly)}
-          />
+          <OpenNowChip value={isOpenOnly} onChange={setIsOpenOnly} />
           <Chip
             icon="swap-horizontal"
             label={t(`rates.offices.actions.${oppositeSide}.${currency}`)}

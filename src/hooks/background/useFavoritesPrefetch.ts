@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
+import { useFavorites } from '../directory/useFavorites';
 import { useDetailPrefetch } from '../useDetailPrefetch';
-import { useFavorites } from '../useFavorites';
 
 import { api } from '@/services/generated';
 

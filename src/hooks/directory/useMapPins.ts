@@ -2,7 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 
 import { type QueryState, useCachedQuery } from '../useCachedQuery';
 import { useDebouncedValue } from '../useDebouncedValue';
-import { useOpenStatusRefresh } from '../useOpenStatusRefresh';
+
+import { useOpenStatusRefresh } from './useOpenStatusRefresh';
 
 import { buildFilterArgs, type SearchCriteria } from '@/services/directory';
 import { api, type PinPage } from '@/services/generated';

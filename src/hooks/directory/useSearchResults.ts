@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 
-import { useOpenStatusRefresh } from '../useOpenStatusRefresh';
 import { type ListState, usePagedQuery } from '../usePagedQuery';
 import { useUserPosition } from '../useUserPosition';
+
+import { useOpenStatusRefresh } from './useOpenStatusRefresh';
 
 import { buildFilterArgs, directoryApi, type SearchCriteria } from '@/services/directory';
 import type { OrganizationSummary, SearchSort } from '@/services/generated';

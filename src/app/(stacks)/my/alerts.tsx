@@ -11,7 +11,8 @@ import { StateMessage } from '@/components/states/StateMessage';
 import { Button } from '@/components/ui/Button';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useAlerts } from '@/hooks/useAlerts';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useAccountState } from '@/hooks/useAccountState';
 import { type AlertDraft, createAlertDraft } from '@/services/alerts';
 import { QUOTE_SYMBOLS } from '@/services/quotes';
 
@@ -31,7 +32,7 @@ function MyAlerts(): ReactNode {
   const { t } = useTranslation();
   const collection = useAlerts();
   const { query } = collection;
-  const [draft, setDraft] = useState<AlertDraft>();
+  const [draft, setDraft] = useAccountState<AlertDraft>();
   const [isChoosingSymbol, setIsChoosingSymbol] = useState(false);
   const addAction = { label: t('alerts.add'), onPress: () => setIsChoosingSymbol(true) };
 
@@ -66,9 +67,7 @@ function MyAlerts(): ReactNode {
         }))}
         onSelect={(symbol) => setDraft(createAlertDraft(symbol, query.data ?? []))}
       />
-      {draft && (
-        <AlertSheet draft={draft} collection={collection} onClose={() => setDraft(undefined)} />
-      )}
+      {draft && <AlertSheet draft={draft} collection={collection} onClose={() => setDraft(null)} />}
     </>
   );
 }

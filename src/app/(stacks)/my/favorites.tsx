@@ -7,12 +7,14 @@ import { OrganizationRow } from '@/components/organizations/OrganizationRow';
 import { QueryList } from '@/components/states/QueryList';
 import { SignedInOnly } from '@/components/states/SignedInOnly';
 import { CardRow } from '@/components/ui/Card';
-import { useFavorites } from '@/hooks/useFavorites';
+import { useFavorites } from '@/hooks/directory/useFavorites';
+import { useOpenStatusRefresh } from '@/hooks/directory/useOpenStatusRefresh';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
 
 export default function FavoritesScreen(): ReactNode {
   const { t } = useTranslation();
   const favorites = useFavorites();
+  useOpenStatusRefresh(favorites.data, 'favorites');
   const { openRoute, routeSheet } = useRouteLauncher();
 
   return (

@@ -11,9 +11,10 @@ import { ReviewSheets } from '@/components/reviews/ReviewSheets';
 import { ReviewsPreview } from '@/components/reviews/ReviewsPreview';
 import { QueryView } from '@/components/states/QueryView';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
+import { useOpenStatusRefresh } from '@/hooks/directory/useOpenStatusRefresh';
+import { useOrganizationReviews } from '@/hooks/reviews/useOrganizationReviews';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useLinks } from '@/hooks/useLinks';
-import { useOrganizationReviews } from '@/hooks/useOrganizationReviews';
 import { api } from '@/services/generated';
 import { useAppDispatch } from '@/store/hooks';
 
@@ -26,6 +27,7 @@ export default function OrganizationScreen(): ReactNode {
   const query = useCachedQuery(api.endpoints.getOrganization, { id });
   const reviews = useOrganizationReviews(id);
   const organization = query.data;
+  useOpenStatusRefresh(organization && [organization]);
   const coverPlaceholder = !query.error && <SkeletonBlock height={2 * MAP_HEIGHT} radius={0} />;
 
   async function refreshPage(): Promise<void> {

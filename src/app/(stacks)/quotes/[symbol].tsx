@@ -1,5 +1,5 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlertList } from '@/components/alerts/AlertList';
@@ -12,8 +12,9 @@ import { QueryView } from '@/components/states/QueryView';
 import { StateMessage } from '@/components/states/StateMessage';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { useAlerts } from '@/hooks/useAlerts';
-import { useQuoteDetail } from '@/hooks/useQuoteDetail';
+import { useAlerts } from '@/hooks/alerts/useAlerts';
+import { useQuoteDetail } from '@/hooks/rates/useQuoteDetail';
+import { useAccountState } from '@/hooks/useAccountState';
 import { ALERT_WINDOWS, type AlertDraft, createAlertDraft } from '@/services/alerts';
 import type { QuoteSymbol } from '@/services/generated';
 import { QUOTE_SYMBOLS } from '@/services/quotes';
@@ -29,7 +30,7 @@ function QuotePage({ symbol }: { symbol: QuoteSymbol }): ReactNode {
   const { t } = useTranslation();
   const { quoteQuery: query, ...chartProps } = useQuoteDetail(symbol);
   const collection = useAlerts();
-  const [draft, setDraft] = useState<AlertDraft>();
+  const [draft, setDraft] = useAccountState<AlertDraft>();
   const alerts = collection.query.data?.filter((alert) => alert.symbol === symbol) ?? [];
 
   return (
@@ -76,9 +77,7 @@ function QuotePage({ symbol }: { symbol: QuoteSymbol }): ReactNode {
           }
         </QueryView>
       </ScrollPage>
-      {draft && (
-        <AlertSheet draft={draft} collection={collection} onClose={() => setDraft(undefined)} />
-      )}
+      {draft && <AlertSheet draft={draft} collection={collection} onClose={() => setDraft(null)} />}
     </>
   );
 }

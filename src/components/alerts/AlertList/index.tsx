@@ -10,7 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { Touchable } from '@/components/ui/Touchable';
-import type { AlertCollection } from '@/hooks/useAlerts';
+import type { AlertCollection } from '@/hooks/alerts/useAlerts';
 import { useCityTime } from '@/hooks/useCityTime';
 import { formatThreshold } from '@/services/alerts';
 import type { Alert } from '@/services/generated';
@@ -47,7 +47,7 @@ function AlertRow({ alert, collection, onEdit }: Props & { alert: Alert }): Reac
 
   async function handleToggle(enabled: boolean): Promise<void> {
     setPendingEnabled(enabled);
-    const result = await collection.saveAlert({ ...alert, enabled });
+    const result = await collection.saveAlert({ ...alert, enabled }, { resumesAfterSignIn: true });
     if (result !== 'failed') await collection.query.refresh();
     setPendingEnabled(undefined);
   }

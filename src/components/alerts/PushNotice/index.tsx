@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
 import { useDevice } from '@/device';
-import type { PushDelivery } from '@/hooks/usePushDelivery';
+import type { PushDelivery } from '@/hooks/alerts/usePushDelivery';
 
 /** Explains why pushes would not arrive on this phone and offers the fix. */
 export function PushNotice({ failure, enable }: PushDelivery): ReactNode {

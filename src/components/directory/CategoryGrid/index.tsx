@@ -15,13 +15,16 @@ import { getLocalName } from '@/locales';
 import type { CategoryItem } from '@/services/generated';
 import { radii, spacing } from '@/theme';
 
-const ROW_COUNT = 2;
-/** Below this width a quarter of the card is too narrow for a word such as "Дәріханалар". */
-const FOUR_COLUMN_MIN_WIDTH = 360;
+/** A column must hold a word such as "Дәріханалар" at the user's font scale. */
+const MIN_COLUMN_WIDTH = 82;
+const MAX_COLUMN_COUNT = 4;
 
-function useColumnCount(): number {
+function useGridSize(): { columnCount: number; cellCount: number } {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < FOUR_COLUMN_MIN_WIDTH ? 3 : 4;
+  const gridWidth = width - 2 * (spacing.gutter + spacing.xs);
+  const fittingCount = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale));
+  const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
+  return { columnCount, cellCount: columnCount === MAX_COLUMN_COUNT ? 8 : 6 };
 }
 
 interface Props {
@@ -33,7 +36,7 @@ interface Props {
 export function CategoryGrid({ categories, onSelect, onShowAll }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const featured = pickFeaturedCategories(categories, useColumnCount() * ROW_COUNT - 1);
+  const featured = pickFeaturedCategories(categories, useGridSize().cellCount - 1);
   if (featured.length === 0) return null;
 
   return (
@@ -59,7 +62,7 @@ function GridCell({
   onPress,
   children,
 }: PropsWithChildren<{ label: string; onPress: () => void }>): ReactNode {
-  const columnCount = useColumnCount();
+  const { columnCount } = useGridSize();
   return (
     <Touchable
       aria-label={label}

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,16 +15,9 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
 import type { CategoryItem } from '@/services/generated';
 import { sizes, spacing } from '@/theme';
+import { flattenCategoryTree, type TreeNode } from '@/utils/categoryTree';
 
 const TILE_SIZE = 36;
-
-interface TreeRow {
-  category: CategoryItem;
-  name: string;
-  depth: number;
-  hasChildren: boolean;
-  isExpanded: boolean;
-}
 
 /** All categories in alphabetical order. A row opens its results; its arrow shows its children. */
 export function CategoryTree({ search }: { search: DirectorySearch }): ReactNode {
@@ -33,36 +26,33 @@ export function CategoryTree({ search }: { search: DirectorySearch }): ReactNode
   const query = useCategories();
   const [expandedIds, setExpandedIds] = useState<string[]>([]);
 
-  function listRows(categories: CategoryItem[], parentId: string | null, depth = 0): TreeRow[] {
-    return categories
-      .filter((category) => category.parentId === parentId)
-      .map((category) => ({
-        category,
-        name: getLocalName(category, language),
-        depth,
-        hasChildren: categories.some((other) => other.parentId === category.id),
-        isExpanded: expandedIds.includes(category.id),
-      }))
-      .sort((first, second) => first.name.localeCompare(second.name, language))
-      .flatMap((row) =>
-        row.isExpanded ? [row, ...listRows(categories, row.category.id, depth + 1)] : row,
-      );
-  }
+  const tree = useMemo(
+    () => query.data && flattenCategoryTree(query.data, language),
+    [query.data, language],
+  );
+  const parentIds = new Set(tree?.map(({ parentId }) => parentId));
+  const rows = tree?.filter(({ ancestors }) =>
+    ancestors.every(({ id }) => expandedIds.includes(id)),
+  );
 
-  function toggleRow({ category: { id }, isExpanded }: TreeRow): void {
-    setExpandedIds(isExpanded ? expandedIds.filter((other) => other !== id) : [...expandedIds, id]);
+  function toggleCategory(id: string): void {
+    setExpandedIds((ids) =>
+      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
+    );
   }
 
   return (
     <QueryList
-      query={{ ...query, data: query.data && listRows(query.data, null) }}
-      getKey={(row) => row.category.id}
-      renderItem={(row, { isFirst, isLast }) => (
-        <CardRow isFirst={isFirst} isLast={isLast}>
+      query={{ ...query, data: rows }}
+      getKey={(category) => category.id}
+      renderItem={(category, position) => (
+        <CardRow {...position}>
           <CategoryRow
-            row={row}
-            onOpen={() => search.updateCriteria({ categoryId: row.category.id })}
-            onToggle={() => toggleRow(row)}
+            category={category}
+            hasChildren={parentIds.has(category.id)}
+            isExpanded={expandedIds.includes(category.id)}
+            onOpen={() => search.updateCriteria({ categoryId: category.id })}
+            onToggle={() => toggleCategory(category.id)}
           />
         </CardRow>
       )}
@@ -76,14 +66,17 @@ export function CategoryTree({ search }: { search: DirectorySearch }): ReactNode
 }
 
 interface RowProps {
-  row: TreeRow;
+  category: TreeNode<CategoryItem>;
+  hasChildren: boolean;
+  isExpanded: boolean;
   onOpen: () => void;
   onToggle: () => void;
 }
 
-function CategoryRow({ row, onOpen, onToggle }: RowProps): ReactNode {
+function CategoryRow({ category, hasChildren, isExpanded, onOpen, onToggle }: RowProps): ReactNode {
   const { t } = useTranslation();
-  const { category, name, depth, hasChildren, isExpanded } = row;
+  const name = getLocalName(category, useLanguage());
+  const depth = category.ancestors.length;
   return (
     <Row gap={0} style={styles.row}>
       <Touchable onPress={() => onOpen()} style={styles.main}>

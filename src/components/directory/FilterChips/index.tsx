@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectedTagChips, SuggestedTagChips } from '../TagChips';
 
+import { OpenNowChip } from '@/components/organizations/OpenNowChip';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useCategories } from '@/hooks/directory/useCategories';
 import type { DirectorySearch } from '@/hooks/directory/useDirectorySearch';
@@ -54,12 +55,7 @@ export function FilterChips({
       )}
       <ChipRow>
         {subcategories.length === 0 && categoryChip}
-        <Chip
-          label={t('directory.filters.openNow')}
-          icon={criteria.openNow ? 'checkmark' : undefined}
-          isSelected={criteria.openNow}
-          onPress={() => updateCriteria({ openNow: !criteria.openNow })}
-        />
+        <OpenNowChip value={criteria.openNow} onChange={(openNow) => updateCriteria({ openNow })} />
         {children}
       </ChipRow>
     </>

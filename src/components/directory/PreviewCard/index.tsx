@@ -49,7 +49,7 @@ export function PreviewCard({ pin, summary }: Props): ReactNode {
             compact
             variant="secondary"
             icon="call"
-            label={t('directory.call')}
+            label={t('organization.actions.call')}
             onPress={() => openLink(`tel:${phone}`)}
             style={styles.action}
           />

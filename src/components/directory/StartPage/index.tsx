@@ -11,8 +11,8 @@ import { QueryView } from '@/components/states/QueryView';
 import { StateMessage } from '@/components/states/StateMessage';
 import { useCategories } from '@/hooks/directory/useCategories';
 import type { DirectorySearch } from '@/hooks/directory/useDirectorySearch';
+import { useOpenStatusRefresh } from '@/hooks/directory/useOpenStatusRefresh';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
-import { useOpenStatusRefresh } from '@/hooks/useOpenStatusRefresh';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { api } from '@/services/generated';
 
@@ -36,7 +36,10 @@ export function StartPage({ search }: { search: DirectorySearch }): ReactNode {
 
   return (
     <ScrollPage onRefresh={refreshPage}>
-      <QueryView query={{ ...categories, refresh: refreshPage }} skeleton={<CategoryGridSkeleton />}>
+      <QueryView
+        query={{ ...categories, refresh: refreshPage }}
+        skeleton={<CategoryGridSkeleton />}
+      >
         {(items) =>
           featured.data?.items.length === 0 ? (
             <StateMessage

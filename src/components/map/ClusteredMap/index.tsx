@@ -33,6 +33,8 @@ interface Props<Item> {
   items: Item[];
   getLabel: (item: Item) => string;
   renderPin: (item: Item, isSelected: boolean) => ReactNode;
+  /** Text for the pin of a cluster, whose count then moves to a badge. */
+  describeCluster?: (items: Item[]) => string;
   selectedId?: string;
   /** Called without an item for a press on the map itself. */
   onSelect: (item: Item | undefined) => void;
@@ -49,6 +51,7 @@ export function ClusteredMap<Item extends MapItem>({
   items,
   getLabel,
   renderPin,
+  describeCluster,
   selectedId,
   onSelect,
   onRegionChange,
@@ -102,16 +105,24 @@ export function ClusteredMap<Item extends MapItem>({
           onRegionChange?.(visibleRegion);
         }}
       >
-        {clusters.map((cluster) => (
-          <map.Marker
-            key={cluster.id}
-            position={cluster}
-            label={t('map.cluster', { count: cluster.itemCount })}
-            onPress={() => expandCluster(cluster)}
-          >
-            <MapPin text={String(cluster.itemCount)} />
-          </map.Marker>
-        ))}
+        {clusters.map((cluster) => {
+          const countLabel = t('map.cluster', { count: cluster.itemCount });
+          const description = describeCluster?.(cluster.getItems());
+          return (
+            <map.Marker
+              key={cluster.id}
+              position={cluster}
+              label={description ? `${countLabel}, ${description}` : countLabel}
+              onPress={() => expandCluster(cluster)}
+            >
+              {description ? (
+                <MapPin text={description} count={cluster.itemCount} />
+              ) : (
+                <MapPin text={String(cluster.itemCount)} />
+              )}
+            </map.Marker>
+          );
+        })}
         {[...pinnedItems].map((item) => (
           <map.Marker
             key={item.id}

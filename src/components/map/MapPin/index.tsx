@@ -11,6 +11,8 @@ export interface MapPinProps {
   icon?: IconName;
   /** Short text after the icon, such as a rate or a count. */
   text?: string;
+  /** How many items the pin stands for, in a corner badge. */
+  count?: number;
   hue?: Hue | 'primary';
   isSelected?: boolean;
   /** Draws the pin hollow, with a moon. */
@@ -27,7 +29,7 @@ function getPinColors({ hue = 'primary', isSelected, isClosed }: MapPinProps): {
 }
 
 export function MapPin(props: MapPinProps): ReactNode {
-  const { icon, text, isSelected, isClosed } = props;
+  const { icon, text, count, isSelected, isClosed } = props;
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const { background, content } = getPinColors(props);
@@ -50,8 +52,15 @@ export function MapPin(props: MapPinProps): ReactNode {
           </Text>
         )}
       </View>
+      {count !== undefined && (
+        <View style={[styles.badge, styles.countBadge]}>
+          <Text variant="badge" color="onInverse" allowFontScaling={false}>
+            {count}
+          </Text>
+        </View>
+      )}
       {isClosed && (
-        <View style={styles.closedBadge}>
+        <View style={[styles.badge, styles.closedBadge]}>
           <Icon name="moon" size={9} color="onInverse" />
         </View>
       )}
@@ -80,12 +89,10 @@ function createStyles({ colors }: Theme) {
     closed: { borderColor: colors.textSecondary },
     selected: { minWidth: 46, height: 46 },
     withText: { paddingHorizontal: 7 },
-    closedBadge: {
+    closedBadge: { top: 2, right: 2, width: 15, height: 15 },
+    countBadge: { top: 0, right: 0, minWidth: 16, paddingHorizontal: spacing.xs },
+    badge: {
       position: 'absolute',
-      top: 2,
-      right: 2,
-      width: 15,
-      height: 15,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.pill,

@@ -12,9 +12,10 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/device';
 import type { MapCamera } from '@/device/map';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
 import { useStyles, useTheme } from '@/hooks/useTheme';
-import { useDistanceText, useUserPosition } from '@/hooks/useUserPosition';
+import { useUserPosition } from '@/hooks/useUserPosition';
 import { spacing, type Theme } from '@/theme';
 import { type Coordinates, createRegion, REGION_WIDTHS } from '@/utils/region';
 

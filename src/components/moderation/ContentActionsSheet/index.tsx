@@ -1,13 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { OptionSheet } from '@/components/ui/OptionSheet';
+import { useAccountState } from '@/hooks/useAccountState';
 import { useSignIn } from '@/hooks/useSignIn';
 import { useWrite } from '@/hooks/useWrite';
 import { useBlockUserMutation } from '@/services/generated';
-import { useAppSelector, useAppStore } from '@/store/hooks';
-import { selectIsSessionExpired, selectUser } from '@/store/session';
 
 export interface ReportableContent {
   kind: 'review' | 'media';
@@ -35,17 +34,7 @@ interface PendingAction {
 export function ContentActionsSheet({ content, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { requireSignIn } = useSignIn();
-  const [pendingAction, setPendingAction] = useState<PendingAction | null>(null);
-  const store = useAppStore();
-  const user = useAppSelector(selectUser);
-
-  // The user left the sign-in that a 401 opened.
-  if (pendingAction && !user) setPendingAction(null);
-
-  function closeConfirmation(): void {
-    // After a 401 the confirmation returns when the sign-in closes.
-    if (!selectIsSessionExpired(store.getState())) setPendingAction(null);
-  }
+  const [pendingAction, setPendingAction] = useAccountState<PendingAction>();
 
   return (
     <>
@@ -69,7 +58,9 @@ export function ContentActionsSheet({ content, onClose }: Props): ReactNode {
           onSelect={(type) => requireSignIn(() => setPendingAction({ type, content }))}
         />
       )}
-      {pendingAction && <ActionConfirmation {...pendingAction} onClose={closeConfirmation} />}
+      {pendingAction && (
+        <ActionConfirmation {...pendingAction} onClose={() => setPendingAction(null)} />
+      )}
     </>
   );
 }

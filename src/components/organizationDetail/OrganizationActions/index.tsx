@@ -7,7 +7,7 @@ import { RouteSheet } from '@/components/map/RouteSheet';
 import { useReviewActions } from '@/components/reviews/ReviewSheets';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { Row } from '@/components/ui/Row';
-import { useFavoriteToggle } from '@/hooks/useFavoriteToggle';
+import { useFavoriteToggle } from '@/hooks/directory/useFavoriteToggle';
 import { useLinks } from '@/hooks/useLinks';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
 import type { OrganizationDetail } from '@/services/generated';
@@ -32,7 +32,7 @@ export function OrganizationActions({ organization }: Props): ReactNode {
       <Row wrap gap={6}>
         <ActionTile
           icon="navigate"
-          label={t('organization.actions.route')}
+          label={t('map.route.action')}
           isPrimary={!isArchived}
           onPress={() => openRoute(organization)}
         />

@@ -13,8 +13,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useDistanceText } from '@/hooks/useDistanceText';
 import { useLanguage } from '@/hooks/useLanguage';
-import { useDistanceText } from '@/hooks/useUserPosition';
 import { getLocalName } from '@/locales';
 import type { OrganizationSummary, Pin } from '@/services/generated';
 import { spacing } from '@/theme';
@@ -26,8 +26,6 @@ interface Props {
   onOpen?: () => void;
   /** Adds a route button. */
   onRoute?: (organization: Pin) => void;
-  /** A control at the end of the row. */
-  accessory?: ReactNode;
 }
 
 /** Each response of a search brings new objects, also for the rows that it did not change. */
@@ -41,16 +39,15 @@ export const OrganizationRow = memo(function OrganizationRow({
   organization,
   onOpen,
   onRoute,
-  accessory,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const distanceText = useDistanceText(organization);
   const { id, name, category, address, ratingAverage = null, ratingCount } = organization;
   const details = [category && getLocalName(category, language), address].filter(Boolean);
-  const hasControls = Boolean(onRoute ?? accessory);
+  const hasRouteButton = onRoute !== undefined;
   const distance = distanceText && (
-    <Text variant={hasControls ? 'badge' : 'caption'} weight="regular" color="textSecondary">
+    <Text variant={hasRouteButton ? 'badge' : 'caption'} weight="regular" color="textSecondary">
       {distanceText}
     </Text>
   );
@@ -62,7 +59,7 @@ export const OrganizationRow = memo(function OrganizationRow({
           onOpen?.();
           router.push({ pathname: '/organizations/[id]', params: { id } });
         }}
-        style={[styles.main, hasControls && styles.mainBeforeControls]}
+        style={[styles.main, hasRouteButton && styles.mainBeforeRoute]}
       >
         <CategoryTile icon={organization.icon} />
         <View style={styles.texts}>
@@ -70,9 +67,9 @@ export const OrganizationRow = memo(function OrganizationRow({
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
               {name}
             </Text>
-            {!hasControls && distance}
+            {!hasRouteButton && distance}
           </Row>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
             {details.join(' · ')}
           </Text>
           <Row wrap style={styles.statusRow}>
@@ -89,18 +86,15 @@ export const OrganizationRow = memo(function OrganizationRow({
           </Row>
         </View>
       </Touchable>
-      {hasControls && (
-        <View style={styles.controls}>
-          {onRoute && (
-            <IconButton
-              icon="navigate"
-              variant="muted"
-              color="primary"
-              label={t('map.route.actionFor', { name })}
-              onPress={() => onRoute(organization)}
-            />
-          )}
-          {accessory}
+      {onRoute && (
+        <View style={styles.route}>
+          <IconButton
+            icon="navigate"
+            variant="muted"
+            color="primary"
+            label={t('map.route.actionFor', { name })}
+            onPress={() => onRoute(organization)}
+          />
           {distance}
         </View>
       )}
@@ -116,12 +110,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  mainBeforeControls: { paddingRight: 0 },
+  mainBeforeRoute: { paddingRight: 0 },
   texts: { flex: 1, gap: 1 },
   titleRow: { alignItems: 'baseline' },
   name: { flex: 1 },
   statusRow: { rowGap: 0 },
-  controls: {
+  route: {
     alignSelf: 'flex-start',
     alignItems: 'center',
     gap: 2,

@@ -49,7 +49,7 @@ export function ActivityMenu({ summary }: { summary: AccountSummary | undefined 
       />
       <MenuRow
         icon="notifications-outline"
-        label={t('profile.alerts')}
+        label={t('alerts.title')}
         value={formatCount(summary?.alertCount)}
         onPress={() => openScreen('/my/alerts')}
       />

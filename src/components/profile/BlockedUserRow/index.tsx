@@ -33,6 +33,7 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
         onPress={() =>
           runWrite(() => unblockUser({ userId }).unwrap(), {
             successMessage: t('profile.blocks.unblocked'),
+            resumesAfterSignIn: true,
           })
         }
       />

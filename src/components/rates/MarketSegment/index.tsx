@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QuoteCard } from '../QuoteCard';
 import { QuoteCredit } from '../QuoteCredit';
-import { RatesHeader, RatesHeaderCaption, selectSegment } from '../RatesHeader';
+import { RatesHeader, RatesHeaderCaption, showSegment } from '../RatesHeader';
 
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { QueryView } from '@/components/states/QueryView';
@@ -48,7 +48,7 @@ export function MarketSegment(): ReactNode {
                 title={t('rates.market.empty.title')}
                 text={t('rates.market.empty.text')}
                 actions={[
-                  { label: t('rates.showOfficial'), onPress: () => selectSegment('official') },
+                  { label: t('rates.showOfficial'), onPress: () => showSegment('official') },
                 ]}
               />
             )

@@ -10,10 +10,10 @@ import { MapPin } from '@/components/map/MapPin';
 import { RouteSheet } from '@/components/map/RouteSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import type { OfficeRanking } from '@/hooks/rates/useOfficeRanking';
 import { useNow } from '@/hooks/useNow';
-import type { OfficeRanking } from '@/hooks/useOfficeRanking';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
-import { isRateStale } from '@/services/officeRates';
+import { findClusterRate, isRateStale } from '@/services/officeRates';
 import { floatingShadow, spacing } from '@/theme';
 import { formatRate } from '@/utils/money';
 import { resolveOpenState } from '@/utils/openStatus';
@@ -40,6 +40,7 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
       <ClusteredMap
         items={offices}
         getLabel={(office) => `${office.name}, ${formatRate(office[side])}`}
+        describeCluster={(members) => formatRate(findClusterRate(members, side, now))}
         selectedId={selectedOffice?.id}
         onSelect={(office) => setChosenId(office?.id)}
         renderPin={(office, isSelected) => (

@@ -7,13 +7,14 @@ import { OfficeCalculator } from '../OfficeCalculator';
 import { OfficeRow } from '../OfficeRow';
 import { RateColumnTitles } from '../RateCells';
 import { RateSelector } from '../RateSelector';
-import { RatesHeader, selectSegment } from '../RatesHeader';
+import { RatesHeader, showSegment } from '../RatesHeader';
 
+import { OpenNowChip } from '@/components/organizations/OpenNowChip';
 import { QueryList } from '@/components/states/QueryList';
 import { CardRow } from '@/components/ui/Card';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SkeletonRows } from '@/components/ui/Skeleton';
-import { useOfficeRanking } from '@/hooks/useOfficeRanking';
+import { useOfficeRanking } from '@/hooks/rates/useOfficeRanking';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/rateSelection';
@@ -50,11 +51,7 @@ export function OfficesSegment(): ReactNode {
         header={
           <>
             <ChipRow>
-              <Chip
-                label={t('rates.offices.openNow')}
-                isSelected={isOpenOnly}
-                onPress={() => setIsOpenOnly(!isOpenOnly)}
-              />
+              <OpenNowChip value={isOpenOnly} onChange={setIsOpenOnly} />
               {positionStatus !== 'denied' && (
                 <Chip
                   icon="navigate-outline"
@@ -97,7 +94,7 @@ export function OfficesSegment(): ReactNode {
                 title: t('rates.offices.empty.title'),
                 text: t('rates.offices.empty.text'),
                 actions: [
-                  { label: t('rates.showOfficial'), onPress: () => selectSegment('official') },
+                  { label: t('rates.showOfficial'), onPress: () => showSegment('official') },
                 ],
               }
         }

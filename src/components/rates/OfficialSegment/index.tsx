@@ -12,11 +12,10 @@ import { Text } from '@/components/ui/Text';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
 import { api, type OfficialRateItem } from '@/services/generated';
+import { containsWords } from '@/utils/textFilter';
 
 function matchesSearch({ currency, nameRu, nameKk }: OfficialRateItem, search: string): boolean {
-  const text = `${currency} ${nameRu} ${nameKk}`.toLowerCase();
-  const words = search.toLowerCase().split(/\s+/);
-  return words.every((word) => text.includes(word));
+  return containsWords(`${currency} ${nameRu} ${nameKk}`, search);
 }
 
 export function OfficialSegment(): ReactNode {

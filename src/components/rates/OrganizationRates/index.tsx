@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { RateCells, RateColumnTitles } from '../RateCells';
 
+import { SectionPlaceholder } from '@/components/states/SectionPlaceholder';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
+import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
@@ -24,17 +25,13 @@ export function OrganizationRates({ organizationId }: { organizationId: string }
   const rates = query.data?.items;
 
   if (!rates) {
-    return query.error ? (
-      <Notice
-        tone="warning"
-        icon="alert-circle-outline"
-        text={t('rates.organization.loadFailed')}
-        action={{ label: t('common.retry'), onPress: query.refresh }}
+    return (
+      <SectionPlaceholder
+        query={query}
+        skeleton={<SkeletonRows count={1} tileSize={0} />}
+        offlineText={t('rates.organization.offline')}
+        failureText={t('rates.organization.loadFailed')}
       />
-    ) : (
-      <Skeleton>
-        <SkeletonRows count={1} tileSize={0} />
-      </Skeleton>
     );
   }
   if (rates.length === 0) {

@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/device';
-import type { OfficeRanking } from '@/hooks/useOfficeRanking';
+import type { OfficeRanking } from '@/hooks/rates/useOfficeRanking';
 import { useStyles } from '@/hooks/useTheme';
 import { RATE_SIDES, type RateSide } from '@/services/officeRates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

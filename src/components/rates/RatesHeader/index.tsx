@@ -13,7 +13,7 @@ const SEGMENTS = ['offices', 'market', 'official'] as const;
 type Segment = (typeof SEGMENTS)[number];
 
 /** The segment is a route parameter, so that other screens and links can open it. */
-export function selectSegment(segment: Segment): void {
+export function showSegment(segment: Segment): void {
   router.setParams({ segment });
 }
 
@@ -28,7 +28,7 @@ export function RatesHeader({
         on="header"
         options={SEGMENTS.map((value) => ({ value, label: t(`rates.segments.${value}`) }))}
         value={segment}
-        onChange={selectSegment}
+        onChange={showSegment}
       />
       {children}
     </TabHeader>

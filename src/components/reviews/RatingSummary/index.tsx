@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useOwnReview } from '@/hooks/useOwnReview';
+import { useOwnReview } from '@/hooks/reviews/useOwnReview';
 import { useStyles } from '@/hooks/useTheme';
 import type { OrganizationDetail } from '@/services/generated';
 import { radii, spacing, type Theme } from '@/theme';

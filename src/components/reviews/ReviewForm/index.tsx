@@ -7,7 +7,7 @@ import { StarInput } from '../StarInput';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
-import { MAX_REVIEW_LENGTH, useReviewForm } from '@/hooks/useReviewForm';
+import { MAX_REVIEW_LENGTH, useReviewForm } from '@/hooks/reviews/useReviewForm';
 import type { ReviewItem } from '@/services/generated';
 import { spacing } from '@/theme';
 

@@ -9,7 +9,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useOwnReview } from '@/hooks/useOwnReview';
+import { useOwnReview } from '@/hooks/reviews/useOwnReview';
 import { useWrite } from '@/hooks/useWrite';
 import { useDeleteReviewMutation } from '@/services/generated';
 import { useAppDispatch } from '@/store/hooks';

@@ -13,10 +13,9 @@ import {
   ContentActionsSheet,
   type ReportableContent,
 } from '@/components/moderation/ContentActionsSheet';
+import { useAccountState } from '@/hooks/useAccountState';
 import { useSignIn } from '@/hooks/useSignIn';
 import { type ReviewItem, useReportReviewMutation } from '@/services/generated';
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session';
 
 interface ReviewedOrganization {
   id: string;
@@ -41,13 +40,9 @@ export function useReviewActions(): ReviewActions {
 /** Holds a screen's review sheets above its rows, which a list recycles and a refetch replaces. */
 export function ReviewSheets({ children }: PropsWithChildren): ReactNode {
   const { requireSignIn } = useSignIn();
-  const user = useAppSelector(selectUser);
   const [reportReview] = useReportReviewMutation();
-  const [organization, setOrganization] = useState<ReviewedOrganization | null>(null);
+  const [organization, setOrganization] = useAccountState<ReviewedOrganization>();
   const [content, setContent] = useState<ReportableContent | null>(null);
-
-  // The user left the sign-in that a 401 opened.
-  if (organization && !user) setOrganization(null);
 
   const actions = useMemo<ReviewActions>(
     () => ({
@@ -60,7 +55,7 @@ export function ReviewSheets({ children }: PropsWithChildren): ReactNode {
           sendReport: () => reportReview({ id }).unwrap(),
         }),
     }),
-    [reportReview, requireSignIn],
+    [reportReview, requireSignIn, setOrganization],
   );
 
   return (

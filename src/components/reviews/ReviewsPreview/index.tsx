@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RatingSummary } from '../RatingSummary';
 import { ReviewRow } from '../ReviewRow';
 
-import { QueryPlaceholder } from '@/components/states/QueryView';
+import { SectionPlaceholder } from '@/components/states/SectionPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/Card';
 import { SectionTitle } from '@/components/ui/SectionTitle';
@@ -30,7 +30,12 @@ export function ReviewsPreview({ organization, query }: Props): ReactNode {
       <SectionTitle>{t('reviews.title')}</SectionTitle>
       <RatingSummary organization={organization} />
       {!query.data && organization.ratingCount > 0 && (
-        <QueryPlaceholder query={query} skeleton={<SkeletonRows count={2} />} />
+        <SectionPlaceholder
+          query={query}
+          skeleton={<SkeletonRows count={2} />}
+          offlineText={t('reviews.offline')}
+          failureText={t('reviews.loadFailed')}
+        />
       )}
       {reviews.length > 0 && (
         <CardGroup>

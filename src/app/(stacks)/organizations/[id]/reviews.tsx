@@ -7,8 +7,8 @@ import { ReviewRow } from '@/components/reviews/ReviewRow';
 import { ReviewSheets } from '@/components/reviews/ReviewSheets';
 import { QueryList } from '@/components/states/QueryList';
 import { CardRow } from '@/components/ui/Card';
+import { useOrganizationReviews } from '@/hooks/reviews/useOrganizationReviews';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
-import { useOrganizationReviews } from '@/hooks/useOrganizationReviews';
 import { api } from '@/services/generated';
 
 export default function OrganizationReviewsScreen(): ReactNode {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSignIn } from '../useSignIn';
+
 import type { AlertCollection } from './useAlerts';
-import { useSignIn } from './useSignIn';
 
 import { useDevice } from '@/device';
 import { type AlertDraft, formatThreshold, parseThreshold } from '@/services/alerts';

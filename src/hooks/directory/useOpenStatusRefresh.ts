@@ -6,8 +6,11 @@ import { useAppDispatch } from '@/store/hooks';
 /** Allows for a phone whose clock runs slightly ahead of the server's. */
 const CLOCK_MARGIN_MS = 2000;
 
-/** Refetches organizations when the first of `items` opens or closes. */
-export function useOpenStatusRefresh(items: { openStatus: OpenStatus }[] | undefined): void {
+/** Refetches the queries with the cache tag `tag` when the first of `items` opens or closes. */
+export function useOpenStatusRefresh(
+  items: { openStatus: OpenStatus }[] | undefined,
+  tag: 'organizations' | 'favorites' = 'organizations',
+): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     const now = Date.now();
@@ -16,9 +19,9 @@ export function useOpenStatusRefresh(items: { openStatus: OpenStatus }[] | undef
       .filter((delay) => delay > 0);
     if (delays.length === 0) return;
     const timer = setTimeout(
-      () => dispatch(api.util.invalidateTags(['organizations'])),
+      () => dispatch(api.util.invalidateTags([tag])),
       Math.min(...delays) + CLOCK_MARGIN_MS,
     );
     return () => clearTimeout(timer);
-  }, [dispatch, items]);
+  }, [dispatch, items, tag]);
 }

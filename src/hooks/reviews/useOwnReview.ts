@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { type QueryState, useCachedQuery } from './useCachedQuery';
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
 
 import { api, type OwnReview } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useWrite } from './useWrite';
+import { useWrite } from '../useWrite';
 
 import { type ReviewItem, useSaveReviewMutation } from '@/services/generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type QueryState, useCachedQuery } from './useCachedQuery';
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
 
 import {
   api,

@@ -1,28 +1,25 @@
 import { useEffect, useMemo } from 'react';
 
-import { useCachedQuery } from './useCachedQuery';
-import { useNow } from './useNow';
-import type { ListState } from './usePagedQuery';
+import { useCachedQuery } from '../useCachedQuery';
+import { useNow } from '../useNow';
+import type { ListState } from '../usePagedQuery';
+
+import { useRatesPrefetch } from './useRatesPrefetch';
 
 import { api, type RankedOffice } from '@/services/generated';
 import {
   findBestOffice,
   findBestRate,
   isRankingOutdated,
-  RATE_SIDES,
+  OFFICE_SORTS,
   type RateSide,
   removeExpiredRates,
 } from '@/services/officeRates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectCurrency, selectRateSide } from '@/store/rateSelection';
-import { prefetchResponse } from '@/store/responseCache';
-import { measureDistance } from '@/utils/distance';
-import { OFFICE_CURRENCIES } from '@/utils/money';
+import { sortByDistance } from '@/utils/distance';
 import { resolveOpenState } from '@/utils/openStatus';
 import type { Coordinates } from '@/utils/region';
-
-const SORTS = { buy: 'bestBuy', sell: 'bestSell' } as const;
-const PREFETCH_MAX_AGE_MS = 30 * 60 * 1000;
 
 interface RankingOptions {
   isOpenOnly: boolean;
@@ -43,10 +40,13 @@ export function useOfficeRanking({ isOpenOnly, origin }: RankingOptions): Office
   const now = useNow();
   const currency = useAppSelector(selectCurrency);
   const side = useAppSelector(selectRateSide);
-  const query = useCachedQuery(api.endpoints.listOfficeRates, { currency, sort: SORTS[side] });
+  const query = useCachedQuery(api.endpoints.listOfficeRates, {
+    currency,
+    sort: OFFICE_SORTS[side],
+  });
   const items = query.data?.items;
   const isOutdated = isRankingOutdated(items ?? [], now);
-  useRankingPrefetch(query.fetchedAt);
+  useRatesPrefetch(query.fetchedAt);
 
   useEffect(() => {
     if (isOutdated) dispatch(api.util.invalidateTags(['officeRates']));
@@ -57,10 +57,7 @@ export function useOfficeRanking({ isOpenOnly, origin }: RankingOptions): Office
     const listedOffices = removeExpiredRates(items, now).filter(
       ({ openStatus }) => !isOpenOnly || resolveOpenState(openStatus, now) === 'open',
     );
-    if (!origin) return listedOffices;
-    return listedOffices.sort(
-      (first, second) => measureDistance(origin, first) - measureDistance(origin, second),
-    );
+    return origin ? sortByDistance(listedOffices, origin) : listedOffices;
   }, [items, now, isOpenOnly, origin]);
 
   return {
@@ -72,18 +69,4 @@ export function useOfficeRanking({ isOpenOnly, origin }: RankingOptions): Office
       sell: findBestRate(offices ?? [], 'sell', now),
     },
   };
-}
-
-/** Stores every currency and side, so that switching between them is instant and works offline. */
-function useRankingPrefetch(fetchedAt: number | undefined): void {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    if (!fetchedAt) return;
-    for (const currency of OFFICE_CURRENCIES) {
-      for (const side of RATE_SIDES) {
-        const args = { currency, sort: SORTS[side] };
-        void dispatch(prefetchResponse(api.endpoints.listOfficeRates, args, PREFETCH_MAX_AGE_MS));
-      }
-    }
-  }, [dispatch, fetchedAt]);
 }

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useIsForeground } from './useIsForeground';
+import { useIsForeground } from '../useIsForeground';
 
 import { useDevice } from '@/device';
 import type { NotificationPermission } from '@/device/notifications';

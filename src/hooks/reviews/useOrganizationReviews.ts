@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
+import { type ListState, usePagedQuery } from '../usePagedQuery';
+
 import { useOwnReview } from './useOwnReview';
-import { type ListState, usePagedQuery } from './usePagedQuery';
 
 import type { ReviewItem } from '@/services/generated';
 import { reviewsApi } from '@/services/reviews';

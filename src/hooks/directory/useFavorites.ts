@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { type ListState, usePagedQuery } from './usePagedQuery';
+import { type ListState, usePagedQuery } from '../usePagedQuery';
 
 import type { FavoriteOrganization } from '@/services/generated';
 import { profileApi } from '@/services/profile';

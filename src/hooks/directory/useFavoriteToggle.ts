@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useSignIn } from './useSignIn';
-import { useWrite } from './useWrite';
+import { useSignIn } from '../useSignIn';
+import { useWrite } from '../useWrite';
 
 import { useDevice } from '@/device';
 import {
@@ -32,7 +32,9 @@ export function useFavoriteToggle(organization: OrganizationDetail): FavoriteTog
     haptics.playSelection();
     setChoice(value);
     const sendChoice = value ? addFavorite : removeFavorite;
-    const result = await runWrite(() => sendChoice({ organizationId: organization.id }).unwrap());
+    const result = await runWrite(() => sendChoice({ organizationId: organization.id }).unwrap(), {
+      resumesAfterSignIn: true,
+    });
     if (!result.ok) setChoice(null);
   }
 

@@ -1,10 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { useCachedQuery } from './useCachedQuery';
-import type { ListState } from './usePagedQuery';
+import { useCachedQuery } from '../useCachedQuery';
+import type { ListState } from '../usePagedQuery';
+import { useWrite, type WriteOptions } from '../useWrite';
+
 import { type PushDelivery, usePushDelivery } from './usePushDelivery';
-import { useWrite } from './useWrite';
 
 import type { AlertDraft } from '@/services/alerts';
 import {
@@ -20,7 +21,10 @@ export interface AlertCollection {
   query: ListState<Alert>;
   pushDelivery: PushDelivery;
   /** `undeliverable`: the alert is saved and enabled, but this phone would receive no push. */
-  saveAlert: (draft: AlertDraft) => Promise<'saved' | 'undeliverable' | 'failed'>;
+  saveAlert: (
+    draft: AlertDraft,
+    options?: WriteOptions,
+  ) => Promise<'saved' | 'undeliverable' | 'failed'>;
   deleteAlert: (id: string) => Promise<boolean>;
 }
 
@@ -37,9 +41,9 @@ export function useAlerts(): AlertCollection {
   return {
     query: { ...query, data: query.data?.items },
     pushDelivery,
-    async saveAlert({ id, symbol, thresholdPct, window, enabled }) {
+    async saveAlert({ id, symbol, thresholdPct, window, enabled }, options) {
       const alertInput = { symbol, thresholdPct, window, enabled };
-      const result = await runWrite(() => sendSave({ id, alertInput }).unwrap());
+      const result = await runWrite(() => sendSave({ id, alertInput }).unwrap(), options);
       if (!result.ok) return 'failed';
       const isDeliverable = !enabled || (await pushDelivery.enable());
       return isDeliverable ? 'saved' : 'undeliverable';
