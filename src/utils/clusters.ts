@@ -25,9 +25,12 @@ export interface ClusterIndex<Item> {
   ) => { clusters: Cluster<Item>[]; singleItems: Item[] };
 }
 
-export function createClusterIndex<Item extends MapItem>(items: Item[]): ClusterIndex<Item> {
+export function createClusterIndex<Item extends MapItem>(
+  items: Item[],
+  radiusPoints = CLUSTER_RADIUS_POINTS,
+): ClusterIndex<Item> {
   const index = new Supercluster<{ item: Item }, object>({
-    radius: CLUSTER_RADIUS_POINTS,
+    radius: radiusPoints,
     extent: TILE_SIZE,
     maxZoom: MAX_CLUSTER_ZOOM,
   }).load(

@@ -15,13 +15,12 @@ export function useOpenStatusRefresh(
   useEffect(() => {
     const now = Date.now();
     const delays = (items ?? [])
-      .flatMap(({ openStatus: { changesAt } }) => (changesAt ? Date.parse(changesAt) - now : []))
+      .flatMap(({ openStatus: { changesAt } }) =>
+        changesAt ? Date.parse(changesAt) + CLOCK_MARGIN_MS - now : [],
+      )
       .filter((delay) => delay > 0);
     if (delays.length === 0) return;
-    const timer = setTimeout(
-      () => dispatch(api.util.invalidateTags([tag])),
-      Math.min(...delays) + CLOCK_MARGIN_MS,
-    );
+    const timer = setTimeout(() => dispatch(api.util.invalidateTags([tag])), Math.min(...delays));
     return () => clearTimeout(timer);
   }, [dispatch, items, tag]);
 }

@@ -50,64 +50,67 @@ export function AlertSheet({ draft, collection, onClose }: Props): ReactNode {
     );
   }
 
-  return (
-    <>
-      <Sheet isOpen onClose={onClose}>
-        <Row>
-          <Text variant="heading" role="heading" style={styles.title}>
-            {t(`alerts.sheetTitles.${draft.symbol}`)}
-          </Text>
-          <Toggle
-            label={t('alerts.enabled')}
-            value={values.enabled}
-            onChange={(enabled) => form.changeValues({ enabled })}
-          />
-        </Row>
-        <ThresholdField
-          text={values.thresholdText}
-          onChangeText={(thresholdText) => form.changeValues({ thresholdText })}
-        />
-        <SegmentedControl
-          options={ALERT_WINDOWS.map((value) => ({ value, label: t(`alerts.windows.${value}`) }))}
-          value={values.window}
-          onChange={(window) => form.changeValues({ window })}
-        />
-        {thresholdPct !== null && (
-          <AlertExplanation {...draft} {...values} thresholdPct={thresholdPct} />
-        )}
-        {replacedAlert && replacedAlert.id !== draft.id && (
-          <Notice
-            tone="warning"
-            text={t('alerts.replaces', {
-              threshold: formatThreshold(replacedAlert.thresholdPct),
-            })}
-          />
-        )}
-        <View style={styles.actions}>
-          <Button
-            label={t('common.save')}
-            disabled={thresholdPct === null}
-            isBusy={status === 'saving'}
-            onPress={form.submit}
-          />
-          {isStored && (
-            <Button
-              label={t('alerts.delete.action')}
-              variant="dangerText"
-              onPress={() => setIsConfirmingDeletion(true)}
-            />
-          )}
-        </View>
-      </Sheet>
+  if (isConfirmingDeletion) {
+    return (
       <ConfirmSheet
-        isOpen={isConfirmingDeletion}
+        isOpen
         onClose={() => setIsConfirmingDeletion(false)}
         title={t('alerts.delete.title')}
         text={t('alerts.delete.text')}
         confirmLabel={t('common.delete')}
         onConfirm={handleDelete}
       />
-    </>
+    );
+  }
+
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <Row>
+        <Text variant="heading" role="heading" style={styles.title}>
+          {t(`alerts.sheetTitles.${draft.symbol}`)}
+        </Text>
+        <Toggle
+          label={t('alerts.enabled')}
+          value={values.enabled}
+          onChange={(enabled) => form.changeValues({ enabled })}
+        />
+      </Row>
+      <ThresholdField
+        text={values.thresholdText}
+        onChangeText={(thresholdText) => form.changeValues({ thresholdText })}
+      />
+      <SegmentedControl
+        options={ALERT_WINDOWS.map((value) => ({ value, label: t(`alerts.windows.${value}`) }))}
+        value={values.window}
+        onChange={(window) => form.changeValues({ window })}
+      />
+      {thresholdPct !== null && (
+        <AlertExplanation {...draft} {...values} thresholdPct={thresholdPct} />
+      )}
+      {replacedAlert && replacedAlert.id !== draft.id && (
+        <Notice
+          tone="warning"
+          text={t('alerts.replaces', {
+            threshold: formatThreshold(replacedAlert.thresholdPct),
+          })}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button
+          label={t('common.save')}
+          disabled={thresholdPct === null}
+          isBusy={status === 'saving'}
+          onPress={form.submit}
+        />
+        {isStored && (
+          <Button
+            label={t('alerts.delete.action')}
+            variant="dangerText"
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
+      </View>
+    </Sheet>
   );
 }
 

@@ -68,10 +68,11 @@ export function ThresholdField({ text, onChangeText }: Props): ReactNode {
           />
         </Row>
       </Field>
-      <ChipRow>
+      <ChipRow compact>
         {PRESETS_PCT.map((preset) => (
           <Chip
             key={preset}
+            compact
             label={`${formatThreshold(preset)}%`}
             isSelected={preset === thresholdPct}
             onPress={() => onChangeText(formatThreshold(preset))}

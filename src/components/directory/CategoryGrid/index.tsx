@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { pickFeaturedCategories } from './pickFeaturedCategories';
 
@@ -13,18 +13,21 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
 import type { CategoryItem } from '@/services/generated';
-import { radii, spacing } from '@/theme';
+import { radii, sizes, spacing } from '@/theme';
 
 /** A column must hold a word such as "Дәріханалар" at the user's font scale. */
 const MIN_COLUMN_WIDTH = 82;
 const MAX_COLUMN_COUNT = 4;
 
-function useGridSize(): { columnCount: number; cellCount: number } {
+function useGridSize(): { cellCount: number; cellWidth: `${number}%` } {
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - 2 * (spacing.gutter + spacing.xs);
   const fittingCount = Math.floor(gridWidth / (MIN_COLUMN_WIDTH * fontScale));
   const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
-  return { columnCount, cellCount: columnCount === MAX_COLUMN_COUNT ? 8 : 6 };
+  return {
+    cellCount: columnCount === MAX_COLUMN_COUNT ? 8 : 6,
+    cellWidth: `${Math.floor(100 / columnCount)}%`,
+  };
 }
 
 interface Props {
@@ -62,12 +65,12 @@ function GridCell({
   onPress,
   children,
 }: PropsWithChildren<{ label: string; onPress: () => void }>): ReactNode {
-  const { columnCount } = useGridSize();
+  const { cellWidth } = useGridSize();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}
+      style={[styles.cell, { width: cellWidth }]}
     >
       {children}
       <Text variant="badge" align="center" numberOfLines={2}>
@@ -78,9 +81,21 @@ function GridCell({
 }
 
 export function CategoryGridSkeleton(): ReactNode {
+  const { cellCount, cellWidth } = useGridSize();
   return (
     <>
-      <SkeletonBlock height={180} radius={radii.card} />
+      <Card style={styles.grid}>
+        {Array.from({ length: cellCount }, (_, index) => (
+          <View key={index} style={[styles.cell, { width: cellWidth }]}>
+            <SkeletonBlock
+              width={sizes.touchTarget}
+              height={sizes.touchTarget}
+              radius={radii.field}
+            />
+            <SkeletonBlock width="60%" />
+          </View>
+        ))}
+      </Card>
       <SkeletonBlock width="45%" height={24} />
       <SkeletonRows count={4} />
     </>

@@ -1,8 +1,9 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { MapCard } from '@/components/map/MapCard';
 import { RouteSheet } from '@/components/map/RouteSheet';
 import { OrganizationRow } from '@/components/organizations/OrganizationRow';
 import { Button } from '@/components/ui/Button';
@@ -10,9 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useLinks } from '@/hooks/useLinks';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
-import { useStyles } from '@/hooks/useTheme';
 import { api, type OrganizationSummary, type Pin } from '@/services/generated';
-import { floatingShadow, radii, type Theme } from '@/theme';
 
 interface Props {
   pin: Pin;
@@ -23,7 +22,6 @@ interface Props {
 /** Shows what the pin knows at once, and the rest when it arrives. */
 export function PreviewCard({ pin, summary }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const { openLink } = useLinks();
   const { openRoute, routeSheet } = useRouteLauncher();
   const detail = useCachedQuery(
@@ -34,7 +32,7 @@ export function PreviewCard({ pin, summary }: Props): ReactNode {
   const phone = organization?.phone;
 
   return (
-    <View style={styles.card}>
+    <MapCard>
       <OrganizationRow organization={organization ?? pin} />
       <Row style={styles.actions}>
         <Button
@@ -56,20 +54,11 @@ export function PreviewCard({ pin, summary }: Props): ReactNode {
         )}
       </Row>
       <RouteSheet {...routeSheet} />
-    </View>
+    </MapCard>
   );
 }
 
-function createStyles({ colors }: Theme) {
-  return StyleSheet.create({
-    card: {
-      borderWidth: 1,
-      borderColor: colors.border,
-      borderRadius: radii.card,
-      backgroundColor: colors.surface,
-      boxShadow: floatingShadow,
-    },
-    actions: { paddingHorizontal: 14, paddingBottom: 14 },
-    action: { flexGrow: 1, flexShrink: 1 },
-  });
-}
+const styles = StyleSheet.create({
+  actions: { paddingHorizontal: 14, paddingBottom: 14 },
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -35,6 +35,10 @@ interface Props<Item> {
   renderPin: (item: Item, isSelected: boolean) => ReactNode;
   /** Text for the pin of a cluster, whose count then moves to a badge. */
   describeCluster?: (items: Item[]) => string;
+  /** The distance in points within which pins merge. Raise it for wide pins. */
+  clusterRadius?: number;
+  /** The width in degrees of the region that opens around the user. */
+  userRegionWidth?: number;
   selectedId?: string;
   /** Called without an item for a press on the map itself. */
   onSelect: (item: Item | undefined) => void;
@@ -52,6 +56,8 @@ export function ClusteredMap<Item extends MapItem>({
   getLabel,
   renderPin,
   describeCluster,
+  clusterRadius,
+  userRegionWidth = REGION_WIDTHS.district,
   selectedId,
   onSelect,
   onRegionChange,
@@ -68,7 +74,7 @@ export function ClusteredMap<Item extends MapItem>({
   const camera = useRef<MapCamera>(null);
   const [initialRegion] = useState(() =>
     position && containsPosition(city.bounds, position)
-      ? createRegion(position, REGION_WIDTHS.district)
+      ? createRegion(position, userRegionWidth)
       : createRegion(city.center, REGION_WIDTHS.city),
   );
   const [region, setRegion] = useState(initialRegion);
@@ -77,7 +83,7 @@ export function ClusteredMap<Item extends MapItem>({
   const moveTo = (target: Region): void => camera.current?.moveTo(target);
   useImperativeHandle(ref, () => ({ moveTo }));
 
-  const index = useMemo(() => createClusterIndex(items), [items]);
+  const index = useMemo(() => createClusterIndex(items, clusterRadius), [items, clusterRadius]);
   const { clusters, singleItems } = index.findMarkers(
     getRegionBounds(region, OVERSCAN_SCALE),
     convertWidthToZoom(region.lngDelta, width),

@@ -24,6 +24,7 @@ export function AmountField({ label, unit, text, onChangeText, children }: Props
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
+  const hasChildren = children !== undefined;
   const amount = parseDecimalInput(text);
   const isInvalid = amount === null && text.trim() !== '';
 
@@ -36,7 +37,10 @@ export function AmountField({ label, unit, text, onChangeText, children }: Props
 
   return (
     <Field label={label} hideLabel error={isInvalid ? t('rates.amount.invalid') : undefined}>
-      <Row style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <Row
+        wrap={hasChildren}
+        style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}
+      >
         <Text weight="semibold" color="textSecondary" aria-hidden>
           {unit}
         </Text>
@@ -51,7 +55,7 @@ export function AmountField({ label, unit, text, onChangeText, children }: Props
           returnKeyType="done"
           // Grouped and converted amounts may be longer than typed ones and must not be truncated.
           maxLength={Math.max(MAX_AMOUNT_LENGTH, text.length)}
-          style={styles.input}
+          style={[styles.input, hasChildren && styles.inputBeforeChildren]}
         />
         {children}
       </Row>
@@ -62,6 +66,7 @@ export function AmountField({ label, unit, text, onChangeText, children }: Props
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     box: {
+      rowGap: 0,
       paddingHorizontal: spacing.md,
       borderWidth: 1.5,
       borderColor: colors.border,
@@ -70,8 +75,11 @@ function createStyles({ colors }: Theme) {
     },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.error },
+    // Below this width, `children` wrap under the input.
+    inputBeforeChildren: { flexBasis: 120 },
     input: {
-      flex: 1,
+      flexGrow: 1,
+      flexBasis: 0,
       minWidth: 0,
       minHeight: sizes.field - 3,
       paddingHorizontal: 0,

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { formatChangePct, getTrend } from '@/utils/money';
@@ -12,6 +13,10 @@ interface Props {
 }
 
 export function ChangeBadge({ changePct, periodLabel }: Props): ReactNode {
-  const label = [formatChangePct(changePct), periodLabel].filter(Boolean).join(' ');
+  const { t } = useTranslation();
+  const change = formatChangePct(changePct);
+  const label = periodLabel
+    ? t('rates.quote.periodChange', { change, period: periodLabel })
+    : change;
   return <Badge tone={TONES[getTrend(changePct)]} label={label} />;
 }

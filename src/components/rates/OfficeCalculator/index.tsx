@@ -13,6 +13,7 @@ import {
   selectAmountText,
   selectCurrency,
 } from '@/store/rateSelection';
+import { spacing } from '@/theme';
 import { computeTotal, CURRENCY_SIGNS, formatTenge } from '@/utils/money';
 
 /** The remembered amount, with its total at `bestRate`. */
@@ -40,4 +41,4 @@ export function OfficeCalculator({ bestRate }: { bestRate: string | undefined })
   );
 }
 
-const styles = StyleSheet.create({ total: { maxWidth: '60%' } });
+const styles = StyleSheet.create({ total: { marginLeft: 'auto', paddingVertical: spacing.xs } });

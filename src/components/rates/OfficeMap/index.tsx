@@ -6,17 +6,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OfficeRow } from '../OfficeRow';
 
 import { ClusteredMap } from '@/components/map/ClusteredMap';
+import { MapCard } from '@/components/map/MapCard';
 import { MapPin } from '@/components/map/MapPin';
 import { RouteSheet } from '@/components/map/RouteSheet';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import type { OfficeRanking } from '@/hooks/rates/useOfficeRanking';
 import { useNow } from '@/hooks/useNow';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
 import { findClusterRate, isRateStale } from '@/services/officeRates';
-import { floatingShadow, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import { formatRate } from '@/utils/money';
 import { resolveOpenState } from '@/utils/openStatus';
+import { REGION_WIDTHS } from '@/utils/region';
+
+const RATE_PIN_WIDTH = 64;
 
 /** The offices with their rate on the pin. The best one is selected until the user picks another. */
 export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
@@ -41,6 +44,8 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
         items={offices}
         getLabel={(office) => `${office.name}, ${formatRate(office[side])}`}
         describeCluster={(members) => formatRate(findClusterRate(members, side, now))}
+        clusterRadius={RATE_PIN_WIDTH}
+        userRegionWidth={REGION_WIDTHS.city}
         selectedId={selectedOffice?.id}
         onSelect={(office) => setChosenId(office?.id)}
         renderPin={(office, isSelected) => (
@@ -53,7 +58,7 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
         )}
         footer={
           selectedOffice && (
-            <Card style={[styles.card, { marginBottom: insets.bottom }]}>
+            <MapCard style={{ marginBottom: insets.bottom }}>
               <OfficeRow office={selectedOffice} ranking={ranking} />
               <Button
                 compact
@@ -62,7 +67,7 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
                 onPress={() => openRoute(selectedOffice)}
                 style={styles.route}
               />
-            </Card>
+            </MapCard>
           )
         }
       />
@@ -72,6 +77,5 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { boxShadow: floatingShadow },
   route: { marginHorizontal: 14, marginBottom: spacing.md },
 });

@@ -65,7 +65,7 @@ export function QuoteOverview({ quote, historyQuery, range, setRange }: Props): 
           />
         )}
       </Card>
-      <Row style={styles.statistics}>
+      <Row wrap style={styles.statistics}>
         <Statistic label={t('rates.quote.minimum')} value={history?.minimum} />
         <Statistic label={t('rates.quote.maximum')} value={history?.maximum} />
         {officialRate && (
@@ -101,6 +101,6 @@ function Statistic({ label, value }: { label: string; value?: string | null }): 
 
 const styles = StyleSheet.create({
   chartCard: { gap: spacing.md },
-  statistics: { alignItems: 'stretch' },
-  statistic: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10, paddingVertical: spacing.md },
+  statistics: { alignItems: 'stretch', rowGap: spacing.sm },
+  statistic: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: spacing.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +11,13 @@ import { formatRate } from '@/utils/money';
 
 const CELL_GAP = 6;
 const CELL_WIDTH = 72;
+const MAX_FONT_SCALE = 1.3;
+
+/** Grows with the text, which keeps rates of different lengths in columns. */
+function useCellWidth(): number {
+  const { fontScale } = useWindowDimensions();
+  return CELL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+}
 
 interface Props {
   rate: Record<RateSide, string>;
@@ -21,15 +28,19 @@ interface Props {
 export function RateCells({ rate, highlightedSide }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const minWidth = useCellWidth();
   return (
     <Row gap={CELL_GAP}>
       {RATE_SIDES.map((side) => (
-        <View key={side} style={[styles.cell, side === highlightedSide && styles.highlighted]}>
+        <View
+          key={side}
+          style={[styles.cell, { minWidth }, side === highlightedSide && styles.highlighted]}
+        >
           <Text
             weight="semibold"
             color={side === highlightedSide ? 'success' : 'text'}
             tabular
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             aria-label={`${t(`rates.sides.${side}`)} ${formatRate(rate[side])}`}
           >
             {formatRate(rate[side])}
@@ -43,6 +54,7 @@ export function RateCells({ rate, highlightedSide }: Props): ReactNode {
 export function RateColumnTitles({ caption }: { caption: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const minWidth = useCellWidth();
   return (
     <Row gap={CELL_GAP}>
       <Text variant="caption" color="textSecondary" style={styles.caption}>
@@ -54,9 +66,9 @@ export function RateColumnTitles({ caption }: { caption: string }): ReactNode {
           variant="caption"
           color="textSecondary"
           align="center"
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           aria-hidden
-          style={styles.title}
+          style={{ minWidth }}
         >
           {t(`rates.sides.${side}`)}
         </Text>
@@ -68,7 +80,6 @@ export function RateColumnTitles({ caption }: { caption: string }): ReactNode {
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
     cell: {
-      minWidth: CELL_WIDTH,
       alignItems: 'center',
       paddingHorizontal: spacing.xs,
       paddingVertical: spacing.sm,
@@ -77,6 +88,5 @@ function createStyles({ colors }: Theme) {
     },
     highlighted: { backgroundColor: colors.successContainer },
     caption: { flex: 1 },
-    title: { minWidth: CELL_WIDTH },
   });
 }

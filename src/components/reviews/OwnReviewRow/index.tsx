@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ReviewBody, ReviewMeta } from '../ReviewBody';
 import { useReviewActions } from '../ReviewSheets';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { OwnReview } from '@/services/generated';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 /** A review in the user's own list; it opens its organization. */
 export function OwnReviewRow({ review }: { review: OwnReview }): ReactNode {
@@ -20,25 +19,28 @@ export function OwnReviewRow({ review }: { review: OwnReview }): ReactNode {
   const { organizationId: id, organizationName: name } = review;
 
   return (
-    <Row gap={0} style={styles.row}>
+    <View>
       <Touchable onPress={() => router.push(`/organizations/${id}`)} style={styles.review}>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={2} style={styles.name}>
           {name}
         </Text>
         <ReviewMeta review={review} />
         <ReviewBody review={review} />
       </Touchable>
-      <IconButton
-        icon="create-outline"
-        color="primary"
-        label={t('reviews.edit')}
-        onPress={() => openReviewForm({ id, name })}
-      />
-    </Row>
+      <View style={styles.edit}>
+        <IconButton
+          icon="create-outline"
+          color="primary"
+          label={t('reviews.edit')}
+          onPress={() => openReviewForm({ id, name })}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', padding: spacing.xs },
-  review: { flex: 1, gap: spacing.xs, padding: 10, paddingRight: 0 },
+  review: { gap: 6, padding: 14 },
+  name: { marginRight: sizes.touchTarget - spacing.sm },
+  edit: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });
