@@ -21,9 +21,9 @@ const DARK_FEATURE_COLORS = [
 /** Smaller than `floatingShadow`, because a marker's bitmap clips it. */
 export const pinShadow = '0 1px 4px rgba(16, 24, 32, 0.3)';
 
-export const lightMapStyle = HIDDEN_FEATURES;
+export const LIGHT_MAP_RULES = HIDDEN_FEATURES;
 
-export const darkMapStyle = [
+export const DARK_MAP_RULES = [
   ...DARK_FEATURE_COLORS.map(([featureType, elementType, color]) => ({
     featureType,
     elementType,

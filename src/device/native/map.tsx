@@ -9,7 +9,7 @@ import GoogleMapView, {
 
 import type { MapAdapter, MapViewProps, MarkerProps } from '../map';
 
-import { darkMapStyle, lightMapStyle } from '@/theme/mapStyles';
+import { DARK_MAP_RULES, LIGHT_MAP_RULES } from '@/theme/mapStyles';
 import type { Coordinates, Region } from '@/utils/region';
 
 const CAMERA_ANIMATION_MS = 350;
@@ -53,7 +53,7 @@ function MapView({
       pointerEvents={isInteractive ? 'auto' : 'none'}
       initialRegion={toGoogleRegion(initialRegion)}
       mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
-      customMapStyle={isDark ? darkMapStyle : lightMapStyle}
+      customMapStyle={isDark ? DARK_MAP_RULES : LIGHT_MAP_RULES}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -9,6 +9,7 @@ import { type Author, SuspensionSheet } from '@/components/editor/SuspensionShee
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { api } from '@/services/generated';
+import { countModerationItems } from '@/services/moderation';
 import { spacing } from '@/theme';
 
 const QUEUES = ['media', 'reviews'] as const;
@@ -21,10 +22,7 @@ export default function ModerationScreen(): ReactNode {
   const { data: summary } = useCachedQuery(api.endpoints.getEditorSummary, undefined, {
     persist: false,
   });
-  const counts = summary && {
-    media: summary.pendingMediaCount + summary.reportedMediaCount,
-    reviews: summary.reportedReviewCount,
-  };
+  const counts = summary && countModerationItems(summary);
   const options = QUEUES.map((value) => {
     const title = t(`editorContent.moderation.queues.${value}`);
     return { value, label: counts?.[value] ? `${title} · ${counts[value]}` : title };

@@ -11,6 +11,7 @@ import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { EditorSummary } from '@/services/generated';
+import { countModerationItems } from '@/services/moderation';
 import { type Hue, radii, spacing } from '@/theme';
 
 const TILE_HEIGHT = 112;
@@ -51,13 +52,13 @@ function TaskTile({ task, count, icon, hue, href }: TileProps): ReactNode {
 
 /** What is waiting for an editor; each count opens its list. */
 export function EditorTasks({ summary }: { summary: EditorSummary }): ReactNode {
-  const mediaCount = summary.pendingMediaCount + summary.reportedMediaCount;
-  const hasOnlyReviews = mediaCount === 0 && summary.reportedReviewCount > 0;
+  const counts = countModerationItems(summary);
+  const hasOnlyReviews = counts.media === 0 && counts.reviews > 0;
   return (
     <View style={styles.grid}>
       <TaskTile
         task="moderation"
-        count={mediaCount + summary.reportedReviewCount}
+        count={counts.total}
         icon="shield-checkmark-outline"
         hue="orange"
         href={hasOnlyReviews ? '/editor/moderation?queue=reviews' : '/editor/moderation'}

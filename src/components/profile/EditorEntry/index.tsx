@@ -6,12 +6,11 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { EditorSummary } from '@/services/generated';
+import { countModerationItems } from '@/services/moderation';
 
 export function EditorEntry({ summary }: { summary: EditorSummary | undefined }): ReactNode {
   const { t } = useTranslation();
-  const total = summary
-    ? summary.pendingMediaCount + summary.reportedMediaCount + summary.reportedReviewCount
-    : 0;
+  const total = summary ? countModerationItems(summary).total : 0;
   return (
     <Card>
       <MenuRow

@@ -7,7 +7,6 @@ import { Touchable } from '../Touchable';
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, floatingShadow, radii, sizes } from '@/theme';
 
-
 const VARIANTS = {
   plain: { background: null, content: 'text' },
   muted: { background: 'surfaceMuted', content: 'text' },
@@ -43,7 +42,7 @@ export function IconButton({
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },
-        variant === 'floating' && styles.floating,
+        variant === 'floating' && [styles.floating, { borderColor: colors.border }],
         disabled && styles.disabled,
       ]}
     >
@@ -60,6 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  floating: { boxShadow: floatingShadow },
+  // The border outlines the button on a dark map, where the shadow does not show.
+  floating: { borderWidth: 1, boxShadow: floatingShadow },
   disabled: { opacity: 0.45 },
 });
