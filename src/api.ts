@@ -57,6 +57,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 ) => {
   const { httpClient } = extra as { httpClient: AxiosInstance };
   const { session, preferences } = getState() as RequestState;
+  const timeoutMs = config.timeout ?? httpClient.defaults.timeout;
+  const deadline = timeoutMs ? Date.now() + timeoutMs : Infinity;
   try {
     const response = await httpClient.request({
       signal,
@@ -72,6 +74,8 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     return { data: response.data };
   } catch (thrown) {
     const error = toApiError(thrown);
+    // React Native on Android reports an expired timeout as a network error.
+    if (error.status === 'network' && Date.now() >= deadline) error.status = 'timeout';
     if (error.status === 'network') dispatch(reachabilityObserved(false));
     if (typeof error.status === 'number') dispatch(reachabilityObserved(true));
     if (error.status === 401 && session.token) dispatch(tokenRejected(session.token));
