@@ -8,6 +8,7 @@ jest.mock('expo-notifications', () => {
   let lastResponse = { notification: { request: { content: { data: { symbol: 'XAU' } } } } };
   return {
     AndroidImportance: { HIGH: 6 },
+    getPermissionsAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(),
     getExpoPushTokenAsync: async ({ projectId }) => ({ data: `token-of-${projectId}` }),
@@ -23,6 +24,23 @@ test('the channel of rate alerts is created on Android only', async () => {
   expect(jest.mocked(Notifications.setNotificationChannelAsync).mock.calls).toEqual(
     Platform.OS === 'android' ? [['rate-alerts', { name: 'Изменения курсов', importance: 6 }]] : [],
   );
+});
+
+test.each([
+  [{ status: 'granted', granted: true, canAskAgain: true }, 'granted'],
+  [{ status: 'denied', granted: false, canAskAgain: false }, 'denied'],
+  [
+    {
+      status: Platform.select({ android: 'denied', ios: 'undetermined' }),
+      granted: false,
+      canAskAgain: true,
+    },
+    'undetermined',
+  ],
+])('the permission response %j is %s', async (response, expected) => {
+  jest.mocked(Notifications.getPermissionsAsync).mockResolvedValue(response);
+
+  expect(await notifications.getPermission()).toBe(expected);
 });
 
 test('the push token belongs to the configured project', async () => {

@@ -6,6 +6,7 @@ import {
   getExpoPushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
+  type NotificationPermissionsStatus,
   type NotificationResponse,
   requestPermissionsAsync,
   setNotificationChannelAsync,
@@ -13,10 +14,19 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { NotificationsAdapter } from '../notifications';
+import type { NotificationPermission, NotificationsAdapter } from '../notifications';
 
 /** The server addresses its pushes to this channel. */
 const ALERT_CHANNEL_ID = 'rate-alerts';
+
+/** Android 13 and later report `denied` even before the first prompt. */
+function toPermission({
+  status,
+  granted,
+  canAskAgain,
+}: NotificationPermissionsStatus): NotificationPermission {
+  return Platform.OS === 'android' && !granted && canAskAgain ? 'undetermined' : status;
+}
 
 export const notifications: NotificationsAdapter = {
   async configure(channelName) {
@@ -34,8 +44,8 @@ export const notifications: NotificationsAdapter = {
       importance: AndroidImportance.HIGH,
     });
   },
-  getPermission: async () => (await getPermissionsAsync()).status,
-  requestPermission: async () => (await requestPermissionsAsync()).status,
+  getPermission: async () => toPermission(await getPermissionsAsync()),
+  requestPermission: async () => toPermission(await requestPermissionsAsync()),
   async getPushToken() {
     const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
     return (await getExpoPushTokenAsync({ projectId })).data;
