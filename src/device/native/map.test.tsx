@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { map } from './map';
 
@@ -14,6 +14,21 @@ const REGION = { lat: 51.1, lng: 71.4, latDelta: 0.1, lngDelta: 0.2 };
 const COORDINATE = { latitude: 51.2, longitude: 71.5 };
 
 afterEach(() => jest.useRealTimers());
+
+function buildMarker(text) {
+  return (
+    <map.Marker position={REGION} label="Шипа">
+      <Text>{text}</Text>
+    </map.Marker>
+  );
+}
+
+function renderMarker(text) {
+  jest.useFakeTimers();
+  const redraw = jest.fn();
+  render(buildMarker(text), { createNodeMock: () => ({ redraw }) });
+  return redraw;
+}
 
 test('a press on a marker is not also a press on the map', () => {
   const onPress = jest.fn();
@@ -34,14 +49,26 @@ test('a region survives the conversion to the library and back', () => {
   expect(onRegionChange).toHaveBeenCalledWith(REGION);
 });
 
+test('the padding is set only after the map is ready', () => {
+  render(<map.MapView initialRegion={REGION} isDark bottomInset={20} />);
+  expect(screen.root.props.mapPadding).toBeUndefined();
+
+  act(() => screen.root.props.onMapReady());
+
+  expect(screen.root.props.mapPadding.bottom).toBe(20);
+});
+
+test('new content of a marker is redrawn explicitly on Android only', () => {
+  const redraw = renderMarker('469,90');
+
+  screen.rerender(buildMarker('470,10'));
+  act(() => jest.runAllTimers());
+
+  expect(redraw).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+});
+
 test('a marker is tracked only until its new content is drawn', () => {
-  jest.useFakeTimers();
-  const buildMarker = (text) => (
-    <map.Marker position={REGION} label="Шипа">
-      <Text>{text}</Text>
-    </map.Marker>
-  );
-  render(buildMarker('1'));
+  renderMarker('1');
   act(() => jest.runAllTimers());
   expect(screen.root.props.tracksViewChanges).toBe(false);
 

@@ -1,8 +1,9 @@
 import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import GoogleMapView, {
   Marker as GoogleMarker,
   type LatLng,
+  type MapMarker,
   PROVIDER_GOOGLE,
   type Region as GoogleRegion,
 } from 'react-native-maps';
@@ -13,7 +14,7 @@ import { DARK_MAP_RULES, LIGHT_MAP_RULES } from '@/theme/mapStyles';
 import type { Coordinates, Region } from '@/utils/region';
 
 const CAMERA_ANIMATION_MS = 350;
-const MARKER_DRAW_MS = 500;
+const MARKER_DRAW_MS = 250;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
@@ -40,6 +41,7 @@ function MapView({
   children,
 }: MapViewProps): ReactNode {
   const googleMap = useRef<GoogleMapView>(null);
+  const [isReady, setIsReady] = useState(false);
   useImperativeHandle(ref, () => ({
     moveTo: (region) =>
       googleMap.current?.animateToRegion(toGoogleRegion(region), CAMERA_ANIMATION_MS),
@@ -52,7 +54,9 @@ function MapView({
       style={StyleSheet.absoluteFill}
       pointerEvents={isInteractive ? 'auto' : 'none'}
       initialRegion={toGoogleRegion(initialRegion)}
-      mapPadding={{ top: 0, right: 0, bottom: bottomInset, left: 0 }}
+      onMapReady={() => setIsReady(true)}
+      // Android crashes if the padding of a laid-out map is set before the map is ready.
+      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
       customMapStyle={isDark ? DARK_MAP_RULES : LIGHT_MAP_RULES}
       userInterfaceStyle={isDark ? 'dark' : 'light'}
       scrollEnabled={isInteractive}
@@ -88,15 +92,21 @@ function Marker({
   onDragEnd,
   children,
 }: MarkerProps): ReactNode {
+  const googleMarker = useRef<MapMarker>(null);
   // A tracked marker is rasterized on every frame, so tracking stops once `children` are drawn.
   const [drawnChildren, setDrawnChildren] = useState<ReactNode>();
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnChildren(children), MARKER_DRAW_MS);
+    const timer = setTimeout(() => {
+      // Android tracks only changes of size, so a new rate of the same width would not appear.
+      if (Platform.OS === 'android') googleMarker.current?.redraw();
+      setDrawnChildren(children);
+    }, MARKER_DRAW_MS);
     return () => clearTimeout(timer);
   }, [children]);
 
   return (
     <GoogleMarker
+      ref={googleMarker}
       coordinate={toLatLng(position)}
       anchor={CENTER_ANCHOR}
       accessibilityRole="button"
