@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomPadding } from '../ScrollPage';
+
 import { useStyles } from '@/hooks/useTheme';
 import { spacing, type Theme } from '@/theme';
 
@@ -32,12 +34,13 @@ export function FormPage({
 }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
   const styles = useStyles(createStyles);
   const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = useBottomPadding();
   return (
     <View style={styles.page}>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + 2 * spacing.xl}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !footer && { paddingBottom }]}
       >
         {children}
       </KeyboardAwareScrollView>

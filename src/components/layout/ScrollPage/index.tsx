@@ -6,11 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/hooks/useTheme';
 import { spacing } from '@/theme';
 
-/** The space under scrolled content: clear of the home bar, unless the tab bar already is. */
-export function useBottomPadding(): number {
+/** The height of the home bar, or 0 where the tab bar already covers it. */
+export function useBottomInset(): number {
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
-  return spacing.lg + (hasTabBar ? 0 : insets.bottom);
+  return hasTabBar ? 0 : insets.bottom;
+}
+
+/** The space under scrolled content. */
+export function useBottomPadding(): number {
+  return spacing.lg + useBottomInset();
 }
 
 /** Spins only for the user's own pull, not for a background refetch. */

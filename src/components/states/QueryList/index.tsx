@@ -120,7 +120,7 @@ function NextPageStatus({ query }: { query: ListState<unknown> }): ReactNode {
     return (
       <ActivityIndicator
         color={colors.primary}
-        aria-label={t('common.loading')}
+        accessibilityLabel={t('common.loading')}
         style={styles.footer}
       />
     );

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text';
 
@@ -19,6 +19,12 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>): ReactNode {
   const note = error ?? hint;
+
+  // Neither phone platform announces the `alert` role by itself.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
   return (
     <View style={styles.field}>
       {!hideLabel && (

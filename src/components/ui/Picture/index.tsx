@@ -25,6 +25,7 @@ export function Picture({ url, previewUrl, cacheKey, style, ...imageProps }: Pro
       {url ? (
         <Image
           {...imageProps}
+          accessible={Boolean(imageProps.alt)}
           source={{ uri: url, cacheKey: cacheKey ?? undefined }}
           placeholder={previewUrl}
           placeholderContentFit={imageProps.contentFit ?? 'cover'}

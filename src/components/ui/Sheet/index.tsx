@@ -1,20 +1,20 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '../Text';
 
 import { useStyles } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme';
-
 
 export const InsideSheetContext = createContext(false);
 
@@ -43,12 +43,19 @@ function PresentedSheet({
   const modal = useRef<BottomSheetModal>(null);
 
   useEffect(() => {
-    modal.current?.present();
+    const sheet = modal.current;
+    // A keyboard opened for an input of the screen would cover the sheet.
+    Keyboard.dismiss();
+    sheet?.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modal.current?.dismiss();
       return true;
     });
-    return () => backSubscription.remove();
+    return () => {
+      backSubscription.remove();
+      // The library leaves a sheet on the screen if it unmounts before its animation has begun.
+      sheet?.dismiss();
+    };
   }, []);
 
   return (
@@ -61,9 +68,13 @@ function PresentedSheet({
       keyboardBlurBehavior="restore"
       // Otherwise a screen reader treats the whole sheet as one control.
       accessible={false}
+      accessibilityLabel={null}
+      accessibilityRole={null}
+      containerComponent={ModalContainer}
       backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
@@ -80,6 +91,26 @@ function PresentedSheet({
   );
 }
 
+/** Keeps VoiceOver from moving to the screen under the sheet. */
+function ModalContainer({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles(createStyles);
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
+/** The library's own background and handle are focusable and have English labels. */
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} />;
+}
+
+function Handle(): ReactNode {
+  const styles = useStyles(createStyles);
+  return <View style={styles.handle} />;
+}
+
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -88,15 +119,28 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.close')}
-      accessibilityHint=""
+      // An empty hint would be replaced by an English one.
+      accessibilityHint={t('common.close')}
     />
   );
 }
 
 function createStyles({ colors }: Theme) {
   return StyleSheet.create({
-    background: { backgroundColor: colors.surface, borderRadius: radii.sheet },
-    handle: { backgroundColor: colors.border, width: 36 },
+    container: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+    background: {
+      backgroundColor: colors.surface,
+      borderRadius: radii.sheet,
+      pointerEvents: 'none',
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      marginVertical: 10,
+      borderRadius: radii.pill,
+      backgroundColor: colors.border,
+    },
     content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
   });
 }

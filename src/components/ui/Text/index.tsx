@@ -12,6 +12,7 @@ interface Props extends TextProps {
   align?: 'center' | 'right';
   /** Gives all digits one width, so that columns of numbers line up. */
   tabular?: boolean;
+  'aria-live'?: 'polite';
 }
 
 export function Text({
@@ -21,12 +22,15 @@ export function Text({
   align,
   tabular,
   style,
+  'aria-live': liveRegion,
   ...props
 }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}
+      // The native Text ignores `aria-live`.
+      accessibilityLiveRegion={liveRegion}
       {...props}
       style={[
         typography[variant],

@@ -13,7 +13,8 @@ export function Toggle({ label, value, onChange }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ true: colors.primary, false: colors.textSecondary }}
