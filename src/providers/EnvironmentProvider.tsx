@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { AppState } from 'react-native';
 import { Provider } from 'react-redux';
 import type { Persistor } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -14,6 +15,14 @@ interface Props extends PropsWithChildren {
 
 /** Provides what an entry point hands in, and renders once the stored state is restored. */
 export function EnvironmentProvider({ device, store, persistor, children }: Props): ReactNode {
+  // Pending writes wait on a timer, and timers stop in the background, where the app may be killed.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void persistor.flush();
+    });
+    return () => subscription.remove();
+  }, [persistor]);
+
   return (
     <DeviceContext value={device}>
       <Provider store={store}>

@@ -17,7 +17,8 @@ export function getCacheKey(endpointName: string, args: unknown): string {
 
 function sortObjectKeys(_key: string, value: unknown): unknown {
   if (!isPlainObject(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b)));
+  // This runs on each render, and Hermes builds a native collator for each `localeCompare`.
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)));
 }
 
 /** Fetches a response into the offline cache, unless it was stored within `maxAgeMs`. */
