@@ -24,6 +24,9 @@ if (RELEASE_PROFILES.includes(env.EAS_BUILD_PROFILE ?? '')) {
   if (missingNames.length > 0) {
     throw new Error(`The ${env.EAS_BUILD_PROFILE} build needs ${missingNames.join(', ')}.`);
   }
+  if (!env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+    throw new Error('EXPO_PUBLIC_API_URL must start with https://; a release build blocks HTTP.');
+  }
 }
 
 const config: ExpoConfig = {
@@ -43,6 +46,8 @@ const config: ExpoConfig = {
       ...PERMISSION_TEXTS.ru,
       CFBundleDevelopmentRegion: 'ru',
       CFBundleAllowMixedLocalizations: true,
+      // Plain HTTP reaches only a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },
   android: {
@@ -56,16 +61,18 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these; the system's calendar form and photo picker need none of them.
+    // Libraries declare these. The system's calendar form and photo picker need no permission, and
+    // no notification is scheduled. WRITE_EXTERNAL_STORAGE stays for the camera on Android 9 and older.
     blockedPermissions: [
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-calendar',
     'expo-image-picker',
     'expo-speech-recognition',

@@ -11,6 +11,7 @@ interface PermissionTexts {
 
 function mapToInfoPlistKeys(texts: PermissionTexts): Record<string, string> {
   return {
+    // Only iOS 16 and older prompt for the calendar, but expo-calendar needs both keys at launch.
     NSCalendarsUsageDescription: texts.calendar,
     NSCalendarsFullAccessUsageDescription: texts.calendar,
     // The app never asks for reminders, but expo-calendar fails at launch without these keys.
