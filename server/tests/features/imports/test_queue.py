@@ -26,6 +26,16 @@ async def test_upload_is_queued_with_its_row_count(editor):
 
 
 @pytest.mark.parametrize(
+    ("sent_name", "expected_name"),
+    [("%D2%9A%201.csv", "Қ 1.csv"), ("Қ 100%.csv", "Қ 100%.csv"), ("a%00b.csv", "a b.csv")],
+)
+async def test_percent_encoded_file_name_is_decoded(editor, sent_name, expected_name):
+    response = await editor.post(IMPORTS_PATH, files={"file": (sent_name, CONTENT)})
+
+    assert response.json()["fileName"] == expected_name
+
+
+@pytest.mark.parametrize(
     ("line", "line_count", "expected_status", "expected_text"),
     [(b"A,B\n", 500_001, 422, "500 000"), (b"A" * 1024, 50 * 1024, 413, "50 МБ")],
     ids=["rows", "bytes"],

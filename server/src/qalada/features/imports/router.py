@@ -3,6 +3,7 @@ from collections.abc import Iterator
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated, Any
+from urllib.parse import unquote
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Request, Response
@@ -60,7 +61,8 @@ async def create_organization_import(
         await lock_account(connection, editor.id)
         import_id = await service.queue_import(
             connection,
-            file_name=upload.filename,
+            # React Native's FormData percent-encodes the name.
+            file_name=unquote(upload.filename),
             content=content,
             row_count=table.row_count,
             dry_run=query.dry_run,
