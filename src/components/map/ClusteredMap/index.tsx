@@ -6,6 +6,7 @@ import { LocateButton } from '../LocateButton';
 import { MapPin } from '../MapPin';
 import { MapToggle } from '../MapToggle';
 
+import { useBottomInset } from '@/components/layout/ScrollPage';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useDevice } from '@/device';
 import type { MapCamera } from '@/device/map';
@@ -27,6 +28,8 @@ import {
 
 /** Markers just outside the viewport are mounted too, so that a short pan reveals them at once. */
 const OVERSCAN_SCALE = 1.4;
+/** Google's terms require its logo, at the bottom left, to stay visible. */
+const LOGO_HEIGHT = 34;
 
 interface Props<Item> {
   /** Memoize it: a new array rebuilds the cluster index. */
@@ -69,6 +72,7 @@ export function ClusteredMap<Item extends MapItem>({
   const { map, haptics } = useDevice();
   const { isDark } = useTheme();
   const { width } = useWindowDimensions();
+  const bottomInset = useBottomInset();
   const { position } = useUserPosition();
   const city = useAppSelector(selectCity);
   const camera = useRef<MapCamera>(null);
@@ -99,11 +103,12 @@ export function ClusteredMap<Item extends MapItem>({
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingBottom: bottomInset }]}>
       <map.MapView
         ref={camera}
         initialRegion={initialRegion}
         isDark={isDark}
+        bottomInset={bottomInset}
         userPosition={position}
         onPress={() => onSelect(undefined)}
         onRegionChange={(visibleRegion) => {
@@ -166,5 +171,5 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'flex-end' },
   controls: { pointerEvents: 'box-none' },
   locate: { alignSelf: 'flex-end', marginRight: spacing.gutter, marginBottom: spacing.md },
-  footer: { marginHorizontal: spacing.md, marginBottom: spacing.md },
+  footer: { marginHorizontal: spacing.md, marginBottom: LOGO_HEIGHT },
 });

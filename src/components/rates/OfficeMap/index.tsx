@@ -1,7 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { OfficeRow } from '../OfficeRow';
 
@@ -24,7 +23,6 @@ const RATE_PIN_WIDTH = 64;
 /** The offices with their rate on the pin. The best one is selected until the user picks another. */
 export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const now = useNow();
   const { openRoute, routeSheet } = useRouteLauncher();
   const { query, side, bestOffice } = ranking;
@@ -58,7 +56,7 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
         )}
         footer={
           selectedOffice && (
-            <MapCard style={{ marginBottom: insets.bottom }}>
+            <MapCard>
               <OfficeRow office={selectedOffice} ranking={ranking} />
               <Button
                 compact
