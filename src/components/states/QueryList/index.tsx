@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -27,7 +27,7 @@ interface Props<Item> extends Pick<
   skeleton?: ReactNode;
   /** Stays above the rows in every state: chips, segments and text inputs. */
   filters?: ReactNode;
-  /** The list starts again from its top when this changes. */
+  /** The list scrolls to its top when this changes. */
   listKey?: string;
   /** Scrolls with the rows, and remounts when they appear. */
   header?: ReactNode;
@@ -36,12 +36,12 @@ interface Props<Item> extends Pick<
 }
 
 /** A virtualized list with paging, pull to refresh, and its loading, empty, error and offline states. */
-export function QueryList<Item>({ filters, listKey, ...props }: Props<Item>): ReactNode {
+export function QueryList<Item>({ filters, ...props }: Props<Item>): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.list}>
       {filters && <View style={styles.filters}>{filters}</View>}
-      <ListContent key={listKey} {...props} />
+      <ListContent {...props} />
     </View>
   );
 }
@@ -52,6 +52,7 @@ function ListContent<Item>({
   renderItem,
   empty,
   skeleton,
+  listKey,
   header,
   bottomSpace = 0,
   contentContainerStyle,
@@ -63,6 +64,7 @@ function ListContent<Item>({
   const paddingBottom = useBottomPadding() + bottomSpace;
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
   const items = query.data;
 
   if (!items?.length) {
