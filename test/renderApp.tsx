@@ -26,8 +26,8 @@ let closeRunningApp: (() => Promise<void>) | undefined;
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
 afterEach(() => closeRunningApp?.());
 
-/** Starts the whole app at `url` on a fake device, as a cold start does. */
-export async function renderApp(options: RenderOptions = {}) {
+/** Restores the store from `device` and builds the app's element, without rendering it. */
+export async function createApp(options: RenderOptions = {}) {
   const { url = '/', device = createFakeDevice(), session, apiUrl = MEMORY_API_URL } = options;
   const httpClient = createHttpClient(apiUrl);
   httpClient.defaults.timeout = options.timeoutMs ?? httpClient.defaults.timeout;
@@ -44,25 +44,38 @@ export async function renderApp(options: RenderOptions = {}) {
 
   // On Android the router resumes its last screen, ignoring `url`, if it gets the same context.
   const routes = getMockContext('./src/app');
-  render(
+  const element = (
     <EnvironmentProvider device={device} store={store} persistor={persistor}>
       <ExpoRoot context={routes} location={url} />
-    </EnvironmentProvider>,
+    </EnvironmentProvider>
   );
+
+  async function closeStore() {
+    await persistor.flush();
+    persistor.pause();
+    store.dispatch(api.util.resetApiState());
+  }
+
+  return { element, device, store, httpClient, closeStore };
+}
+
+/** Starts the whole app at `url` on a fake device, as a cold start does. */
+export async function renderApp(options: RenderOptions = {}) {
+  const { element, device, store, httpClient, closeStore } = await createApp(options);
+  render(element);
   await act(async () => {});
 
   closeRunningApp = async () => {
     closeRunningApp = undefined;
     cleanup();
-    await persistor.flush();
-    persistor.pause();
-    store.dispatch(api.util.resetApiState());
+    await closeStore();
   };
 
   return {
     device,
     store,
     httpClient,
+    close: closeRunningApp,
     /** Turns airplane mode on or off. */
     setHasNetwork: (hasNetwork: boolean) =>
       act(async () => device.network.setHasNetwork(hasNetwork)),
