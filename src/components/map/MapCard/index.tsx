@@ -1,13 +1,13 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '@/hooks/useTheme';
 import { floatingShadow, radii, type Theme } from '@/theme';
 
 /** A card that floats over a map. Its border separates it from the dark map, where no shadow shows. */
-export function MapCard({ style, ...props }: ViewProps): ReactNode {
+export function MapCard({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles(createStyles);
-  return <View {...props} style={[styles.card, style]} />;
+  return <View style={styles.card}>{children}</View>;
 }
 
 function createStyles({ colors }: Theme) {
