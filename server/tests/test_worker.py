@@ -13,6 +13,7 @@ from sqlalchemy import func, select
 from dev.fakes.loopback import serve_handler
 from dev.fakes.quote_feed import API_KEY
 from qalada.features.quotes.service import find_latest_sample
+from qalada.integrations.quote_feed import QuoteFeed
 from qalada.models.alert import PendingPush
 from qalada.models.quote import QuoteSymbol
 from qalada.runtime import create_integrations
@@ -90,3 +91,23 @@ async def test_second_worker_adds_no_feed_requests(start_workers, runtime, fakes
 
     assert fakes.quote_feed.request_count == len(QuoteSymbol)
     assert len(fakes.national_bank.requested_dates) == 15
+
+
+async def test_hanging_symbol_delays_no_other(start_workers, runtime, fakes, clock, monkeypatch):
+    fetch_values, is_released = QuoteFeed.fetch_values, asyncio.Event()
+
+    async def hang_on_gold(feed, symbol, period):
+        if symbol is QuoteSymbol.XAU:
+            await is_released.wait()
+        return await fetch_values(feed, symbol, period)
+
+    monkeypatch.setattr(QuoteFeed, "fetch_values", hang_on_gold)
+
+    async with start_workers(worker_count=1, poll_seconds=1):
+        await step_feed(runtime, fakes, "470")
+        clock.advance(timedelta(minutes=15))
+        await step_feed(runtime, fakes, "471")
+        is_released.set()
+
+    async with runtime.database.connect() as connection:
+        assert (await find_latest_sample(connection, QuoteSymbol.USDKZT)).value == 471

@@ -21,8 +21,9 @@ from qalada.features.covers.jobs import delete_unused_covers
 from qalada.features.imports.jobs import delete_old_imports, run_pending_imports
 from qalada.features.media.jobs import clean_up_media_files, convert_next_video
 from qalada.features.official_rates.jobs import refresh_official_rates
-from qalada.features.quotes.jobs import delete_old_quotes, refresh_quotes
+from qalada.features.quotes.jobs import delete_old_quotes, refresh_quote
 from qalada.features.rate_limits.jobs import delete_expired_rate_limit_events
+from qalada.models.quote import QuoteSymbol
 from qalada.runtime import Runtime
 
 HOUR_SECONDS = 3600
@@ -47,9 +48,17 @@ class Job:
     running: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
+def create_quote_job(symbol: QuoteSymbol, interval_seconds: int) -> Job:
+    async def refresh_symbol_quote(runtime: Runtime) -> None:
+        await refresh_quote(runtime, symbol)
+
+    return Job(refresh_symbol_quote, interval_seconds, is_leader_only=True)
+
+
 def list_jobs(settings: Settings) -> list[Job]:
     return [
-        Job(refresh_quotes, settings.quote_poll_seconds, is_leader_only=True),
+        # Separate jobs, so that a symbol whose request hangs delays no other.
+        *(create_quote_job(symbol, settings.quote_poll_seconds) for symbol in QuoteSymbol),
         Job(refresh_official_rates, OFFICIAL_RATE_POLL_SECONDS, is_leader_only=True),
         Job(check_push_receipts, RECEIPT_POLL_SECONDS, is_leader_only=True),
         Job(send_pending_pushes, QUEUE_POLL_SECONDS),

@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import Mapping
 from datetime import datetime
 from decimal import Decimal
@@ -16,18 +15,6 @@ from qalada.runtime import Runtime
 logger = structlog.get_logger()
 
 
-async def refresh_quotes(runtime: Runtime) -> None:
-    """Request each symbol separately, so that one refusal blocks no other."""
-    results = await asyncio.gather(
-        *(refresh_quote(runtime, symbol) for symbol in QuoteSymbol), return_exceptions=True
-    )
-    for symbol, result in zip(QuoteSymbol, results, strict=True):
-        if isinstance(result, FeedError):
-            logger.warning("quote_fetch_failed", symbol=symbol, reason=str(result))
-        elif result is not None:
-            logger.error("quote_refresh_failed", symbol=symbol, exc_info=result)
-
-
 async def refresh_quote(runtime: Runtime, symbol: QuoteSymbol) -> None:
     feed = runtime.integrations.quote_feed
     if feed is None:
@@ -35,7 +22,11 @@ async def refresh_quote(runtime: Runtime, symbol: QuoteSymbol) -> None:
     async with runtime.database.connect() as connection:
         latest = await service.find_latest_sample(connection, symbol)
     period = rules.get_fetch_period(latest.at if latest else None, runtime.now)
-    values = await feed.fetch_values(symbol, period)
+    try:
+        values = await feed.fetch_values(symbol, period)
+    except FeedError as error:
+        logger.warning("quote_fetch_failed", symbol=symbol, reason=str(error))
+        return
     valid_values = rules.filter_valid_values(values, runtime.now)
     if rejected_count := len(values) - len(valid_values):
         logger.warning("quote_samples_rejected", symbol=symbol, count=rejected_count)
