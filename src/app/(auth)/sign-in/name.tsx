@@ -5,7 +5,7 @@ import { AuthIntro } from '@/components/auth/AuthIntro';
 import { FormPage } from '@/components/layout/FormPage';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { useCloseSignIn } from '@/hooks/useCloseSignIn';
+import { useCloseSignIn } from '@/hooks/auth/useCloseSignIn';
 import { useDisplayNameForm } from '@/hooks/useDisplayNameForm';
 
 export default function NameScreen(): ReactNode {

@@ -10,16 +10,21 @@ interface Props {
   icon: IconName;
   title: string;
   text: string;
+  /** A bold line that ends `text`. */
+  emphasis?: string;
 }
 
-export function AuthIntro({ icon, title, text }: Props): ReactNode {
+export function AuthIntro({ icon, title, text, emphasis }: Props): ReactNode {
   return (
     <View style={styles.intro}>
       <IconTile icon={icon} size={64} />
       <Text variant="title" role="heading" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary">{text}</Text>
+      <View>
+        <Text color="textSecondary">{text}</Text>
+        {emphasis ? <Text weight="semibold">{emphasis}</Text> : null}
+      </View>
     </View>
   );
 }

@@ -5,10 +5,9 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { CODE_LENGTH } from '@/hooks/auth/useCodeForm';
 import { useStyles } from '@/hooks/useTheme';
 import { radii, type Theme } from '@/theme';
-
-export const CODE_LENGTH = 6;
 
 interface Props {
   value: string;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useCodeRequest } from '@/hooks/auth/useCodeRequest';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useWrite } from '@/hooks/useWrite';
-import { useRequestCodeMutation } from '@/services/generated';
 import { formatDuration } from '@/utils/cityTime';
 
 interface Props {
@@ -16,16 +15,13 @@ interface Props {
 
 export function ResendCodeButton({ email, firstResendAt }: Props): ReactNode {
   const { t } = useTranslation();
-  const runWrite = useWrite();
-  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const { requestCode, isRequesting } = useCodeRequest();
   const [resendAt, setResendAt] = useState(firstResendAt);
   const secondsLeft = useCountdown(resendAt);
 
   async function resendCode(): Promise<void> {
-    const result = await runWrite(() => requestCode({ codeRequest: { email } }).unwrap(), {
-      successMessage: t('auth.code.resent'),
-    });
-    if (result.ok) setResendAt(Date.now() + result.data.resendAfterSeconds * 1000);
+    const nextResendAt = await requestCode(email, { successMessage: t('auth.code.resent') });
+    if (nextResendAt) setResendAt(nextResendAt);
   }
 
   if (secondsLeft > 0) {
@@ -40,7 +36,7 @@ export function ResendCodeButton({ email, firstResendAt }: Props): ReactNode {
       label={t('auth.code.resend')}
       variant="secondary"
       compact
-      isBusy={isLoading}
+      isBusy={isRequesting}
       onPress={resendCode}
     />
   );
