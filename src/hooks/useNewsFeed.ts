@@ -1,3 +1,6 @@
+import { useCallback } from 'react';
+
+import { useCachedSubset } from './useCachedSubset';
 import { useDetailPrefetch } from './useDetailPrefetch';
 import { type ListState, usePagedQuery } from './usePagedQuery';
 
@@ -8,5 +11,8 @@ import { newsApi } from '@/services/news';
 export function useNewsFeed(scope: NewsScope | undefined): ListState<NewsSummary> {
   const feed = usePagedQuery(newsApi.endpoints.listNewsPages, { scope });
   useDetailPrefetch(api.endpoints.getArticle, feed.firstPage?.items);
-  return feed;
+
+  const isInScope = useCallback((article: NewsSummary) => article.scope === scope, [scope]);
+  const subset = useCachedSubset(newsApi.endpoints.listNewsPages, {}, isInScope);
+  return scope && feed.error && !feed.data ? { ...feed, ...subset } : feed;
 }

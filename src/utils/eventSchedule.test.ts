@@ -1,5 +1,5 @@
 import { createCityTime } from './cityTime';
-import { buildSchedule, countDaysUntilWeekend } from './eventSchedule';
+import { buildSchedule, getPeriodDays } from './eventSchedule';
 
 /** 13 January 2027 is a Wednesday. */
 const toInstant = (dayAndTime) => `2027-01-${dayAndTime.replace(' ', 'T')}:00+05:00`;
@@ -52,10 +52,10 @@ test('a day features its first event that has a cover and is not cancelled', () 
 });
 
 test.each([
-  ['15 23:59', 1],
-  ['16 00:00', 0],
-  ['17 23:59', 0],
-  ['18 00:00', 5],
-])('on %s the weekend is %i days away', (now, expected) => {
-  expect(countDaysUntilWeekend(createClock(now))).toBe(expected);
+  ['15 23:59', 1, 2],
+  ['16 00:00', 0, 1],
+  ['17 23:59', 0, 0],
+  ['18 00:00', 5, 6],
+])('on %s the weekend runs from day %i to day %i', (now, first, last) => {
+  expect(getPeriodDays('weekend', createClock(now))).toEqual({ first, last });
 });

@@ -14,6 +14,12 @@ interface ListedEvent extends EventTimes {
   coverThumbUrl: string | null;
 }
 
+/** Inclusive, in days from today. */
+interface DayRange {
+  first: number;
+  last: number;
+}
+
 export interface ScheduleEntry<Event> {
   event: Event;
   /** The day that lists the event, counted from today. */
@@ -39,9 +45,25 @@ export function isMultiDayEvent(event: EventTimes): boolean {
   return Date.parse(event.effectiveEndsAt) - Date.parse(event.startsAt) > DAY_MS;
 }
 
-export function countDaysUntilWeekend({ now, toCityClock }: CityTime): number {
+/** The first and the last day of `period`. During a weekend, 'weekend' is what remains of it. */
+export function getPeriodDays(
+  period: 'today' | 'weekend' | 'any',
+  { now, toCityClock }: CityTime,
+): DayRange {
+  if (period === 'any') return { first: 0, last: Infinity };
   const weekday = toCityClock(now).day();
-  return weekday === SUNDAY ? 0 : SATURDAY - weekday;
+  if (period === 'today' || weekday === SUNDAY) return { first: 0, last: 0 };
+  return { first: SATURDAY - weekday, last: SATURDAY - weekday + 1 };
+}
+
+export function overlapsDays(
+  event: EventTimes,
+  { first, last }: DayRange,
+  { countDaysFromToday }: CityTime,
+): boolean {
+  return (
+    countDaysFromToday(event.startsAt) <= last && countDaysFromToday(getLastInstant(event)) >= first
+  );
 }
 
 /**

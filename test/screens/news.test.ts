@@ -90,6 +90,19 @@ describe('the list', () => {
     expect(screen.getByText('Открылся мост')).toBeOnTheScreen();
   });
 
+  test('offline, a scope that was never opened is filtered from the cached list', async () => {
+    const countryArticle = buildArticle({ id: '2', title: 'Принят закон', scope: 'country' });
+    server.setRows('/news', [buildArticle({ title: 'Открылся мост' }), countryArticle]);
+    const app = await renderApp();
+    await screen.findByText('Открылся мост');
+    await app.setHasNetwork(false);
+
+    fireEvent.press(screen.getAllByRole('button', { name: 'Казахстан' })[0]);
+
+    expect(await screen.findByText('Принят закон')).toBeOnTheScreen();
+    expect(screen.queryByText('Открылся мост')).toBeNull();
+  });
+
   test('an unopened article of the first page is readable offline', async () => {
     const app = await renderApp();
     await waitFor(() =>
