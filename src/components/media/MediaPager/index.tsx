@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { FlatList, useWindowDimensions } from 'react-native';
+import { FlatList } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ViewerPage } from '../ViewerPage';
 
 import type { ListState } from '@/hooks/usePagedQuery';
 import type { OwnMedia, PublicMedia } from '@/services/generated';
+import type { Size } from '@/utils/zoom';
 
 interface Props {
   query: ListState<PublicMedia | OwnMedia>;
@@ -16,16 +17,15 @@ interface Props {
 
 /** Full-screen pages that swipe sideways. A zoomed page keeps the swipe for itself. */
 export function MediaPager({ query, index, onSwipe }: Props): ReactNode {
-  const { width } = useWindowDimensions();
-  // On some Android versions the window's height leaves out the system bars.
-  const { height } = useSafeAreaFrame();
+  // The window's size is only the first estimate: split screen and system bars change the list's.
+  const [{ width, height }, setFrame] = useState<Size>(useSafeAreaFrame());
   const isFocused = useIsFocused();
   const [zoomedId, setZoomedId] = useState<string | null>(null);
   const list = useRef<FlatList>(null);
   const scrollOffset = useRef(index * width);
   const activeId = query.data?.[index]?.id;
 
-  // A refetch can move the open item to another index, and a resize changes its offset.
+  // A refetch can move the open item to another index.
   useLayoutEffect(() => {
     if (Math.abs(scrollOffset.current - index * width) < width) return;
     list.current?.scrollToOffset({ offset: index * width, animated: false });
@@ -39,7 +39,9 @@ export function MediaPager({ query, index, onSwipe }: Props): ReactNode {
 
   return (
     <FlatList
+      key={width}
       ref={list}
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
       horizontal
       pagingEnabled
       data={query.data}

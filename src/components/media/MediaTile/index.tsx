@@ -12,7 +12,7 @@ import { spacing } from '@/theme';
 
 export const GRID_COLUMN_COUNT = 3;
 const TILE_MARGIN = 1;
-const SKELETON_TILE_COUNT = 15;
+const SKELETON_TILE_COUNT = 21;
 
 export function MediaTile({ item }: { item: PublicMedia }): ReactNode {
   const { t } = useTranslation();
