@@ -10,3 +10,7 @@ export function showErrorToast(message: string): void {
   Toast.show({ type: 'error', text1: message, visibilityTime: 6000 });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { endSession } from '@/store/sessionThunks';
 import { completeSignIn, enterText, press } from '@test/actions';
@@ -146,6 +147,23 @@ describe('the news form', () => {
     await press('Предпросмотр');
 
     expect(await screen.findByText('Подробности')).toBeOnTheScreen();
+  });
+
+  test('a save that ends after the editor has left closes no other screen', async () => {
+    const { httpClient } = await openEditor('/news');
+    await press(/Открылся новый мост/);
+    await screen.findByLabelText('Заголовок');
+    let releaseRequest;
+    const released = new Promise((resolve) => (releaseRequest = resolve));
+    httpClient.interceptors.request.use((config) => released.then(() => config));
+    fireEvent.press(screen.getByRole('button', { name: 'Сохранить' }));
+    await act(async () => router.back());
+    await press('Написать новость');
+
+    releaseRequest();
+
+    await screen.findByText('Сохранено');
+    expect(screen.getByText('Создание новости')).toBeOnTheScreen();
   });
 
   test('deleting needs a confirmation', async () => {

@@ -1,3 +1,5 @@
+import { useNavigation } from 'expo-router';
+import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +10,7 @@ import { type DraftFormOptions, type DraftState, useDraftForm } from './useDraft
 import { draftRemoved } from '@/store/drafts';
 import { useAppDispatch } from '@/store/hooks';
 import { goBack } from '@/utils/navigation';
-import { showErrorToast } from '@/utils/toast';
+import { hideToast, showErrorToast } from '@/utils/toast';
 
 interface Options<Values extends FieldValues, Intent> extends DraftFormOptions<Values> {
   /**
@@ -18,8 +20,6 @@ interface Options<Values extends FieldValues, Intent> extends DraftFormOptions<V
   save: (values: Values, version: number | undefined, intent: Intent) => Promise<unknown>;
   /** Sends the delete; absent for a new record. */
   remove?: () => Promise<unknown>;
-  /** Runs after a save or a delete. Defaults to going back. */
-  onDone?: () => void;
 }
 
 /** The part of `EditorForm` that `EditorFormPage` needs. */
@@ -41,18 +41,24 @@ export interface EditorForm<Values extends FieldValues, Intent = void> extends E
 export function useEditorForm<Values extends FieldValues, Intent = void>({
   save,
   remove,
-  onDone = goBack,
   ...draftOptions
 }: Options<Values, Intent>): EditorForm<Values, Intent> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const runWrite = useWrite();
   const { form, draft, baseVersion } = useDraftForm(draftOptions);
   const showFieldErrors = createFieldErrorHandler(form);
 
+  // The conflict's own notice replaces the toast, which would cover it.
+  useEffect(() => {
+    if (draft.hasConflict) hideToast();
+  }, [draft.hasConflict]);
+
   function finishEditing(): void {
     dispatch(draftRemoved(draftOptions.draftKey));
-    onDone();
+    // The editor may have left during the request.
+    if (navigation.isFocused()) goBack();
   }
 
   // The invalid field may be scrolled out of view.

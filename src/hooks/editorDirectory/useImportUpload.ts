@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +23,7 @@ interface ImportUpload {
 export function useImportUpload(): ImportUpload {
   const { t } = useTranslation();
   const { documents } = useDevice();
+  const navigation = useNavigation();
   const runWrite = useWrite();
   const getErrorText = useErrorText();
   const [uploadImportFile, { isLoading }] = useUploadImportFileMutation();
@@ -44,7 +45,7 @@ export function useImportUpload(): ImportUpload {
         },
       },
     );
-    if (result.ok) router.push(`/editor/import/${result.data.id}`);
+    if (result.ok && navigation.isFocused()) router.push(`/editor/import/${result.data.id}`);
   }
 
   async function pickAndUpload(): Promise<void> {
