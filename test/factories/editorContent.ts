@@ -1,4 +1,6 @@
 import { buildSession } from './account';
+import { buildEvent } from './events';
+import { buildMedia } from './media';
 import { buildArticle } from './news';
 
 import type {
@@ -31,28 +33,7 @@ export function buildEditorArticle(fields: Partial<EditorNewsArticle> = {}): Edi
 }
 
 export function buildEditorEvent(fields: Partial<EditorEvent> = {}): EditorEvent {
-  return {
-    id: 'event-1',
-    title: 'Вечер джаза',
-    descriptionMd: '',
-    category: 'other',
-    startsAt: '2099-03-01T14:00:00Z',
-    endsAt: null,
-    effectiveEndsAt: '2099-03-01T19:00:00Z',
-    venueText: 'Набережная',
-    organizationId: null,
-    organizationName: null,
-    lat: null,
-    lng: null,
-    priceText: null,
-    ticketUrl: null,
-    coverUrl: null,
-    coverThumbUrl: null,
-    status: 'published',
-    updatedAt: CREATED_AT,
-    version: 1,
-    ...fields,
-  };
+  return { ...buildEvent(), updatedAt: CREATED_AT, version: 1, ...fields };
 }
 
 const AUTHOR_FIELDS = {
@@ -64,23 +45,7 @@ const AUTHOR_FIELDS = {
 };
 
 export function buildModeratedMedia(fields: Partial<ModeratedMedia> = {}): ModeratedMedia {
-  return {
-    ...AUTHOR_FIELDS,
-    id: 'media-1',
-    type: 'photo',
-    caption: 'Закат над рекой',
-    durationSec: null,
-    status: 'pending',
-    fileId: 'file-1',
-    thumbId: 'thumb-1',
-    fileUrl: 'https://example.com/file.jpg',
-    thumbUrl: 'https://example.com/thumb.jpg',
-    width: 1600,
-    height: 1200,
-    isConverting: false,
-    rejectReason: null,
-    ...fields,
-  };
+  return { ...buildMedia({ status: 'pending' }), ...AUTHOR_FIELDS, ...fields };
 }
 
 export function buildModeratedReview(fields: Partial<ModeratedReview> = {}): ModeratedReview {

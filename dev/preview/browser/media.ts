@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import type { FakeDevice } from '../../device';
 import type { FakeFiles } from '../../device/files';
 
+import { chooseFile } from './fileInput';
 
 const ACCEPTED_TYPES: Record<MediaSource, string> = {
   library: 'image/*,.heic,video/*',
@@ -38,14 +39,7 @@ async function describeFile(file: File): Promise<PickedMedia> {
 }
 
 async function pickWithFileInput(source: MediaSource): Promise<MediaPickResult> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = ACCEPTED_TYPES[source];
-  await new Promise((resolve) => {
-    input.onchange = input.oncancel = resolve;
-    input.click();
-  });
-  const file = input.files?.[0];
+  const file = await chooseFile(ACCEPTED_TYPES[source]);
   return file ? { status: 'picked', media: await describeFile(file) } : { status: 'cancelled' };
 }
 

@@ -5,7 +5,7 @@ import { EventCard, EventListSkeleton } from '@/components/events/EventCard';
 import { EVENT_CATEGORIES } from '@/components/events/categories';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { QueryList } from '@/components/states/QueryList';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useEventSchedule } from '@/hooks/useEventSchedule';
 import type { EventCategory, EventPeriod } from '@/services/generated';
@@ -39,16 +39,14 @@ export default function EventsScreen(): ReactNode {
       <QueryList
         query={schedule}
         filters={
-          <ChipRow>
-            {[undefined, ...EVENT_CATEGORIES].map((filter) => (
-              <Chip
-                key={filter ?? 'all'}
-                label={filter ? t(`events.categoryFilters.${filter}`) : t('common.all')}
-                isSelected={filter === category}
-                onPress={() => setCategory(filter)}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            options={[undefined, ...EVENT_CATEGORIES].map((value) => ({
+              value,
+              label: value ? t(`events.categoryFilters.${value}`) : t('common.all'),
+            }))}
+            value={category}
+            onChange={setCategory}
+          />
         }
         listKey={`${period}:${category}`}
         getKey={({ event }) => event.id}

@@ -5,7 +5,7 @@ import { LeadNewsCard, NewsListSkeleton, NewsRow } from '@/components/news/NewsC
 import { NewsHeader } from '@/components/news/NewsHeader';
 import { QueryList } from '@/components/states/QueryList';
 import { CardRow } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { useNewsFeed } from '@/hooks/useNewsFeed';
 import type { NewsScope } from '@/services/generated';
 
@@ -22,16 +22,14 @@ export default function NewsScreen(): ReactNode {
       <QueryList
         query={feed}
         filters={
-          <ChipRow>
-            {SCOPE_FILTERS.map((filter) => (
-              <Chip
-                key={filter ?? 'all'}
-                label={filter ? t(`news.scope.${filter}`) : t('common.all')}
-                isSelected={filter === scope}
-                onPress={() => setScope(filter)}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            options={SCOPE_FILTERS.map((value) => ({
+              value,
+              label: value ? t(`news.scope.${value}`) : t('common.all'),
+            }))}
+            value={scope}
+            onChange={setScope}
+          />
         }
         listKey={scope}
         getKey={(article) => article.id}

@@ -60,7 +60,7 @@ function createSchema(t: TFunction): z.ZodType<OrganizationValues, OrganizationV
   });
 }
 
-function convertToValues(organization: EditorOrganization): OrganizationValues {
+function toFormValues(organization: EditorOrganization): OrganizationValues {
   const { name, address, lat, lng, categoryIds, tags, phones, hours } = organization;
   return {
     name,
@@ -75,8 +75,8 @@ function convertToValues(organization: EditorOrganization): OrganizationValues {
   };
 }
 
-function convertToRequest({ position, ...values }: OrganizationValues): OrganizationCreate {
-  if (!position) throw new Error('The schema let an organization without a position through.');
+function toRequestFields({ position, ...values }: OrganizationValues): OrganizationCreate {
+  if (!position) throw new Error('Validation passed without position.');
   return {
     ...values,
     ...position,
@@ -97,10 +97,10 @@ export function useOrganizationForm(
   return useEditorForm<OrganizationValues, { isArchived: boolean }>({
     draftKey: getDraftKey('organizations', organization?.id),
     schema: createSchema(t),
-    storedValues: organization ? convertToValues(organization) : NEW_ORGANIZATION,
+    storedValues: organization ? toFormValues(organization) : NEW_ORGANIZATION,
     version: organization?.version,
     save(values, version, { isArchived }) {
-      const fields = { ...convertToRequest(values), isArchived };
+      const fields = { ...toRequestFields(values), isArchived };
       if (!organization || !version)
         return createOrganization({ organizationCreate: fields }).unwrap();
       const organizationUpdate = { ...fields, version };

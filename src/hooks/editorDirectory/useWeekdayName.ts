@@ -1,12 +1,14 @@
 import { useCityTime } from '../useCityTime';
 
+import { capitalizeText } from '@/utils/text';
+
 /** Returns a function that names a day (0 is Monday) in full. */
 export function useWeekdayName(): (day: number) => string {
   const { now, toCityClock } = useCityTime();
-  return (day) => {
-    const name = toCityClock(now)
-      .day(day + 1)
-      .format('dddd');
-    return name.charAt(0).toUpperCase() + name.slice(1);
-  };
+  return (day) =>
+    capitalizeText(
+      toCityClock(now)
+        .day(day + 1)
+        .format('dddd'),
+    );
 }

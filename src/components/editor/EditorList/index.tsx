@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StatusChips } from '../StatusChips';
-
 import { PinnedFooter } from '@/components/layout/FormPage';
 import { QueryList } from '@/components/states/QueryList';
 import type { StateMessageProps } from '@/components/states/StateMessage';
 import { Button } from '@/components/ui/Button';
 import { CardRow } from '@/components/ui/Card';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SearchField } from '@/components/ui/SearchField';
 import type { Option } from '@/components/ui/SegmentedControl';
 import type { ListFilters } from '@/hooks/editor/useListFilters';
@@ -71,7 +70,7 @@ export function EditorList<Item extends { id: string }, Status>({
               onChangeText={filters.setSearchText}
             />
             {statusOptions.length > 0 && (
-              <StatusChips
+              <ChoiceChips
                 options={statusOptions}
                 value={filters.status}
                 onChange={filters.setStatus}

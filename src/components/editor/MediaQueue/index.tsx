@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { MediaCard, MediaCardSkeleton } from '../MediaCard';
 import { RejectionSheet } from '../RejectionSheet';
-import { StatusChips } from '../StatusChips';
 import type { Author } from '../SuspensionSheet';
 
 import { QueryList } from '@/components/states/QueryList';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { useModeration } from '@/hooks/editor/useModeration';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { editorContentApi } from '@/services/editorContent';
@@ -61,7 +61,7 @@ export function MediaQueue({
           }),
         }}
         filters={
-          <StatusChips
+          <ChoiceChips
             options={FILTERS.map((value) => ({
               value,
               label: t(`editorContent.moderation.filters.${value ?? 'waiting'}`),

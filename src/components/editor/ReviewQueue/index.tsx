@@ -3,11 +3,11 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ModerationCard } from '../ModerationCard';
-import { StatusChips } from '../StatusChips';
 import type { Author } from '../SuspensionSheet';
 
 import { Stars } from '@/components/reviews/Stars';
 import { QueryList } from '@/components/states/QueryList';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -79,7 +79,7 @@ export function ReviewQueue({
         }),
       }}
       filters={
-        <StatusChips
+        <ChoiceChips
           options={FILTERS.map((value) => ({
             value,
             label: t(`editorContent.moderation.filters.${value}`),

@@ -5,8 +5,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { OrganizationSearchSheet } from '../OrganizationSearchSheet';
 
-import { PositionPicker } from '@/components/editorDirectory/PositionPicker';
 import { LocationMap } from '@/components/map/LocationMap';
+import { PositionPicker } from '@/components/map/PositionPicker';
 import { CardGroup } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';

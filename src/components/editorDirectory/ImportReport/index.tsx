@@ -8,7 +8,7 @@ import { ScrollPage } from '@/components/layout/ScrollPage';
 import { QueryList } from '@/components/states/QueryList';
 import { QueryView } from '@/components/states/QueryView';
 import { CardRow } from '@/components/ui/Card';
-import { Chip, ChipRow } from '@/components/ui/Chip';
+import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
@@ -64,16 +64,14 @@ export function ImportReport({
       header={
         <>
           <ImportSummary report={report} />
-          <ChipRow>
-            {groups.map((group) => (
-              <Chip
-                key={group.severity}
-                label={`${t(`editorDirectory.imports.filters.${group.severity}`)} · ${group.issues.length}`}
-                isSelected={group === shownGroup}
-                onPress={() => setChosenSeverity(group.severity)}
-              />
-            ))}
-          </ChipRow>
+          <ChoiceChips
+            options={groups.map((group) => ({
+              value: group.severity,
+              label: `${t(`editorDirectory.imports.filters.${group.severity}`)} · ${group.issues.length}`,
+            }))}
+            value={shownGroup?.severity}
+            onChange={setChosenSeverity}
+          />
         </>
       }
     />

@@ -2,9 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { PositionPicker } from '../PositionPicker';
-
 import { LocationMap } from '@/components/map/LocationMap';
+import { PositionPicker } from '@/components/map/PositionPicker';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { MenuRow } from '@/components/ui/MenuRow';

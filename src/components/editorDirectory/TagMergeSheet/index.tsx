@@ -6,6 +6,7 @@ import { SheetRow } from '../SheetRow';
 
 import { QueryView } from '@/components/states/QueryView';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { SkeletonLines } from '@/components/ui/Skeleton';
@@ -34,6 +35,7 @@ export function TagMergeSheet({ tag, onClose }: Props): ReactNode {
     return tags.map((other) => (
       <SheetRow
         key={other.id}
+        leading={<Icon name="pricetag-outline" color="primary" />}
         label={other.label}
         description={t('editorDirectory.organizationCount', { count: other.usageCount })}
         onPress={() => setTarget(other)}

@@ -42,7 +42,7 @@ export default function EditorEventsScreen(): ReactNode {
 
   return (
     <>
-      <Stack.Screen options={{ title: t('common.tabs.events') }} />
+      <Stack.Screen options={{ title: t('editorContent.home.sections.events') }} />
       <EditorList
         query={query}
         filters={filters}

@@ -43,7 +43,7 @@ export default function EditorNewsScreen(): ReactNode {
 
   return (
     <>
-      <Stack.Screen options={{ title: t('common.tabs.news') }} />
+      <Stack.Screen options={{ title: t('editorContent.home.sections.news') }} />
       <EditorList
         query={query}
         filters={filters}

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { LocateButton } from '../LocateButton';
+import { MapPin } from '../MapPin';
+
 import { ToastHost } from '@/components/layout/ToastHost';
-import { LocateButton } from '@/components/map/LocateButton';
-import { MapPin } from '@/components/map/MapPin';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -60,7 +61,7 @@ export function PositionPicker({ initialPosition, title, onConfirm, onClose }: P
           {position && (
             <Marker
               position={position}
-              label={t('editorDirectory.position.pin')}
+              label={t('editor.positionPicker.pin')}
               onDragEnd={setPosition}
             >
               <MapPin icon="location" isSelected />
@@ -83,7 +84,7 @@ export function PositionPicker({ initialPosition, title, onConfirm, onClose }: P
         <Text variant="heading" role="heading" numberOfLines={2}>
           {title}
         </Text>
-        <Text color="textSecondary">{t('editorDirectory.position.instruction')}</Text>
+        <Text color="textSecondary">{t('editor.positionPicker.instruction')}</Text>
         <Button
           label={t('common.done')}
           disabled={!position}
