@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { FlatList } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { FlatList, useWindowDimensions } from 'react-native';
 
 import { ViewerPage } from '../ViewerPage';
 
@@ -18,7 +17,7 @@ interface Props {
 /** Full-screen pages that swipe sideways. A zoomed page keeps the swipe for itself. */
 export function MediaPager({ query, index, onSwipe }: Props): ReactNode {
   // The window's size is only the first estimate: split screen and system bars change the list's.
-  const [{ width, height }, setFrame] = useState<Size>(useSafeAreaFrame());
+  const [{ width, height }, setFrame] = useState<Size>(useWindowDimensions());
   const isFocused = useIsFocused();
   const [zoomedId, setZoomedId] = useState<string | null>(null);
   const list = useRef<FlatList>(null);
