@@ -19,9 +19,13 @@ const SheetTextInput = BottomSheetTextInput as ComponentType<InputProps>;
 function SheetInput({ value, onChangeText, ...props }: InputProps): ReactNode {
   const [text, setText] = useState(value);
   const [lastValue, setLastValue] = useState(value);
+  // A late `value` that only repeats earlier typing must not replace the newer text.
+  const [pendingTexts, setPendingTexts] = useState<string[]>([]);
   if (value !== lastValue) {
+    const pendingIndex = pendingTexts.findIndex((pendingText) => pendingText === value);
     setLastValue(value);
-    setText(value);
+    setPendingTexts(pendingIndex < 0 ? [] : pendingTexts.slice(pendingIndex + 1));
+    if (pendingIndex < 0) setText(value);
   }
   return (
     <SheetTextInput
@@ -29,6 +33,7 @@ function SheetInput({ value, onChangeText, ...props }: InputProps): ReactNode {
       value={text}
       onChangeText={(typedText) => {
         setText(typedText);
+        setPendingTexts((texts) => [...texts, typedText]);
         onChangeText?.(typedText);
       }}
     />
