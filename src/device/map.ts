@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren, Ref } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement, Ref } from 'react';
 
 import type { Coordinates, Region } from '@/utils/region';
 
@@ -23,8 +23,9 @@ export interface MapViewProps extends PropsWithChildren {
   ref?: Ref<MapCamera>;
 }
 
-/** Its children are drawn centred on `position`. */
-export interface MarkerProps extends PropsWithChildren {
+export interface MarkerProps {
+  /** Drawn centred on `position`, and again when its props change. They must be plain JSON. */
+  children: ReactElement;
   position: Coordinates;
   label: string;
   /** Draws the marker above the others. */

@@ -67,6 +67,17 @@ test('new content of a marker is redrawn explicitly on Android only', () => {
   expect(redraw).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });
 
+test('a marker with equal content is not redrawn', () => {
+  const redraw = renderMarker('1');
+  act(() => jest.runAllTimers());
+  redraw.mockClear();
+
+  screen.rerender(buildMarker('1'));
+  act(() => jest.runAllTimers());
+
+  expect(redraw).not.toHaveBeenCalled();
+});
+
 test('a marker is tracked only until its new content is drawn', () => {
   renderMarker('1');
   act(() => jest.runAllTimers());

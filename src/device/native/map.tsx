@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import GoogleMapView, {
   Marker as GoogleMarker,
@@ -79,7 +79,8 @@ function MapView({
         })
       }
     >
-      {children}
+      {/* A marker is a bitmap, so a new theme needs new markers. */}
+      <Fragment key={String(isDark)}>{children}</Fragment>
     </GoogleMapView>
   );
 }
@@ -93,16 +94,17 @@ function Marker({
   children,
 }: MarkerProps): ReactNode {
   const googleMarker = useRef<MapMarker>(null);
-  // A tracked marker is rasterized on every frame, so tracking stops once `children` are drawn.
-  const [drawnChildren, setDrawnChildren] = useState<ReactNode>();
+  // A tracked marker is rasterized on every frame, so tracking stops once its content is drawn.
+  const contentKey = JSON.stringify(children.props);
+  const [drawnKey, setDrawnKey] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => {
       // Android tracks only changes of size, so a new rate of the same width would not appear.
       if (Platform.OS === 'android') googleMarker.current?.redraw();
-      setDrawnChildren(children);
+      setDrawnKey(contentKey);
     }, MARKER_DRAW_MS);
     return () => clearTimeout(timer);
-  }, [children]);
+  }, [contentKey]);
 
   return (
     <GoogleMarker
@@ -112,7 +114,7 @@ function Marker({
       accessibilityRole="button"
       accessibilityLabel={label}
       zIndex={isRaised ? 1 : 0}
-      tracksViewChanges={drawnChildren !== children}
+      tracksViewChanges={drawnKey !== contentKey}
       draggable={onDragEnd !== undefined}
       onPress={() => onPress?.()}
       onDragEnd={({ nativeEvent }) => onDragEnd?.(toCoordinates(nativeEvent.coordinate))}

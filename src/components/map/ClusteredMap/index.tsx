@@ -1,4 +1,12 @@
-import { type ReactNode, type Ref, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -35,7 +43,7 @@ interface Props<Item> {
   /** Memoize it: a new array rebuilds the cluster index. */
   items: Item[];
   getLabel: (item: Item) => string;
-  renderPin: (item: Item, isSelected: boolean) => ReactNode;
+  renderPin: (item: Item, isSelected: boolean) => ReactElement;
   /** Text for the pin of a cluster, whose count then moves to a badge. */
   describeCluster?: (items: Item[]) => string;
   /** The distance in points within which pins merge. Raise it for wide pins. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -28,7 +28,8 @@ function getPinColors({ hue = 'primary', isSelected, isClosed }: MapPinProps): {
   return { background: hue, content: 'onPrimary' };
 }
 
-export function MapPin(props: MapPinProps): ReactNode {
+/** Memoized, because each move of the camera re-renders every marker. */
+export const MapPin = memo(function MapPin(props: MapPinProps): ReactNode {
   const { icon, text, count, isSelected, isClosed } = props;
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
@@ -66,7 +67,7 @@ export function MapPin(props: MapPinProps): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const PIN_SIZE = 34;
 
