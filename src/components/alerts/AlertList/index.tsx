@@ -40,6 +40,7 @@ function AlertRow({ alert, collection, onEdit }: Props & { alert: Alert }): Reac
   const { formatDateTime } = useCityTime();
   // Holds the switch in its new position until the list is refetched.
   const [pendingEnabled, setPendingEnabled] = useState<boolean>();
+  if (pendingEnabled === alert.enabled) setPendingEnabled(undefined);
   const title = t(`rates.instruments.${alert.symbol}.title`);
   const condition = t(`alerts.conditions.${alert.window}`, {
     threshold: formatThreshold(alert.thresholdPct),
@@ -48,8 +49,7 @@ function AlertRow({ alert, collection, onEdit }: Props & { alert: Alert }): Reac
   async function handleToggle(enabled: boolean): Promise<void> {
     setPendingEnabled(enabled);
     const result = await collection.saveAlert({ ...alert, enabled }, { resumesAfterSignIn: true });
-    if (result !== 'failed') await collection.query.refresh();
-    setPendingEnabled(undefined);
+    if (result === 'failed') setPendingEnabled(undefined);
   }
 
   return (
