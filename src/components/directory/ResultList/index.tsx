@@ -56,7 +56,8 @@ export function ResultList({ search, sort, onChangeSort, onShowMap }: ResultList
             <SortChip sort={sort} onChangeSort={onChangeSort} />
           </FilterChips>
         }
-        listKey={`${sort}:${search.criteria.openNow}:${firstResult?.id}`}
+        listKey={`${sort}:${search.criteria.openNow}`}
+        scrollKey={firstResult?.id}
         header={
           firstResult &&
           results.correctedQuery && (

@@ -27,8 +27,10 @@ interface Props<Item> extends Pick<
   skeleton?: ReactNode;
   /** Stays above the rows in every state: chips, segments and text inputs. */
   filters?: ReactNode;
-  /** The list scrolls to its top when this changes. */
+  /** The list remounts when this changes, which puts reordered rows in reading order again. */
   listKey?: string;
+  /** The list scrolls to its top when this changes, and keeps its rows mounted. */
+  scrollKey?: string;
   /** Scrolls with the rows, and remounts when they appear. */
   header?: ReactNode;
   /** Space under the last row, for a floating button. */
@@ -36,12 +38,12 @@ interface Props<Item> extends Pick<
 }
 
 /** A virtualized list with paging, pull to refresh, and its loading, empty, error and offline states. */
-export function QueryList<Item>({ filters, ...props }: Props<Item>): ReactNode {
+export function QueryList<Item>({ filters, listKey, ...props }: Props<Item>): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.list}>
       {filters && <View style={styles.filters}>{filters}</View>}
-      <ListContent {...props} />
+      <ListContent key={listKey} {...props} />
     </View>
   );
 }
@@ -52,7 +54,7 @@ function ListContent<Item>({
   renderItem,
   empty,
   skeleton,
-  listKey,
+  scrollKey,
   header,
   bottomSpace = 0,
   contentContainerStyle,
@@ -64,7 +66,7 @@ function ListContent<Item>({
   const paddingBottom = useBottomPadding() + bottomSpace;
   const list = useRef<FlashListRef<Item>>(null);
   useScrollToTop(list);
-  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [listKey]);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scrollKey]);
   const items = query.data;
 
   if (!items?.length) {
