@@ -3,7 +3,7 @@ import { createContext, type PropsWithChildren, type ReactNode, useMemo, useRef 
 
 import { useAppStore } from '@/store/hooks';
 import { selectIsSessionExpired, selectIsSignedIn } from '@/store/session';
-import { endSession } from '@/store/sessionThunks';
+import { closeExpiredSession } from '@/store/sessionThunks';
 
 export interface SignInFlow {
   /** Runs `action` now for a signed-in user, or after the sign-in for a guest. */
@@ -29,7 +29,7 @@ export function SignInProvider({ children }: PropsWithChildren): ReactNode {
         const action = pendingAction.current;
         pendingAction.current = undefined;
         if (selectIsSignedIn(store.getState())) action?.();
-        if (selectIsSessionExpired(store.getState())) store.dispatch(endSession());
+        if (selectIsSessionExpired(store.getState())) store.dispatch(closeExpiredSession());
       },
     }),
     [store],

@@ -7,6 +7,8 @@ import { type Account, api, type Session } from '@/services/generated';
 interface SessionState {
   token: string | null;
   user: Account | null;
+  /** The account whose drafts remain after it declined to sign in again. */
+  lastUserId?: string;
 }
 
 const initialState: SessionState = { token: null, user: null };
@@ -19,6 +21,7 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     sessionStarted: (_state, action: PayloadAction<Session>) => action.payload,
+    expiredSessionClosed: (state) => ({ ...initialState, lastUserId: state.user?.id }),
   },
   extraReducers: (builder) =>
     builder
@@ -37,10 +40,12 @@ export const sessionSlice = createSlice({
       ),
   selectors: {
     selectUser: (state) => state.user,
+    selectDraftOwnerId: (state) => state.user?.id ?? state.lastUserId,
     selectIsSignedIn: (state) => state.token !== null,
     selectIsSessionExpired: (state) => state.user !== null && state.token === null,
   },
 });
 
-export const { sessionStarted } = sessionSlice.actions;
-export const { selectUser, selectIsSignedIn, selectIsSessionExpired } = sessionSlice.selectors;
+export const { sessionStarted, expiredSessionClosed } = sessionSlice.actions;
+export const { selectUser, selectDraftOwnerId, selectIsSignedIn, selectIsSessionExpired } =
+  sessionSlice.selectors;

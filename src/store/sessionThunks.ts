@@ -1,4 +1,10 @@
-import { accountChanged, selectUser, sessionStarted } from './session';
+import { offlineCacheCleared } from './offlineCache';
+import {
+  accountChanged,
+  expiredSessionClosed,
+  selectDraftOwnerId,
+  sessionStarted,
+} from './session';
 
 import type { AppThunk } from '.';
 
@@ -12,10 +18,19 @@ export function endSession(): AppThunk {
   };
 }
 
+/** Returns to the guest state, but keeps unsent drafts in case the same account signs in again. */
+export function closeExpiredSession(): AppThunk {
+  return (dispatch) => {
+    dispatch(expiredSessionClosed());
+    dispatch(offlineCacheCleared());
+    dispatch(api.util.resetApiState());
+  };
+}
+
 export function startSession(session: Session): AppThunk {
   return (dispatch, getState) => {
-    const expiredUser = selectUser(getState());
-    if (expiredUser && expiredUser.id !== session.user.id) dispatch(endSession());
+    const draftOwnerId = selectDraftOwnerId(getState());
+    if (draftOwnerId && draftOwnerId !== session.user.id) dispatch(endSession());
     dispatch(sessionStarted(session));
     // Public responses also depend on the caller, for example through blocked authors.
     dispatch(api.util.invalidateTags([...addTagTypes]));

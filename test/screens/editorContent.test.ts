@@ -214,6 +214,25 @@ describe('an unsent form', () => {
     expect((await waitForRequest('POST /editor/news', 2)).body.title).toBe('Начатая новость');
   });
 
+  test.each([
+    [EDITOR_SESSION.user.id, 'Начатая новость'],
+    ['editor-2', ''],
+  ])('after a declined sign-in, the account %s finds the title "%s"', async (id, expectedTitle) => {
+    server.fault = 'unauthorized';
+    await press('Опубликовать');
+    await screen.findByLabelText('Электронная почта');
+    await press('Назад');
+    server.fault = 'none';
+    acceptSignIn(server, buildSession({ id, role: 'editor' }));
+
+    await press('Войти');
+    await completeSignIn();
+    await waitFor(() => expect(app.store.getState().session.user?.id).toBe(id));
+
+    await app.restart();
+    expect(await screen.findByLabelText('Заголовок')).toHaveDisplayValue(expectedTitle);
+  });
+
   test('it is gone after a successful save', async () => {
     await press('Опубликовать');
     await screen.findByText('Опубликовано');
