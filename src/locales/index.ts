@@ -3,8 +3,8 @@ import 'intl-pluralrules';
 
 import { createInstance, type i18n } from 'i18next';
 
-import kk from './kk';
-import ru from './ru';
+import kk from './kk.json';
+import ru from './ru.json';
 
 export const LANGUAGES = ['ru', 'kk'] as const;
 export type Language = (typeof LANGUAGES)[number];

@@ -1,5 +1,5 @@
-import kk from './kk';
-import ru from './ru';
+import kk from './kk.json';
+import ru from './ru.json';
 
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 
