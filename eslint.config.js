@@ -22,9 +22,19 @@ module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'server', 'src/services/generated.ts'] },
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: {
+      'import/internal-regex': '^@(dev|test)?/',
+      'import/resolver': { typescript: true },
+    },
     rules: {
-      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'always' }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
       // These parse every imported package; TypeScript already checks the same.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -3,14 +3,14 @@ import { AxiosError } from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
-import { MEMORY_API_URL } from './memoryServer';
-
 import { createHttpClient } from '@/api';
 import { EnvironmentProvider } from '@/providers/EnvironmentProvider';
 import { api, type Session } from '@/services/generated';
 import { createAppStore } from '@/store';
 import { sessionStarted } from '@/store/session';
 import { createFakeDevice, type FakeDevice } from '@dev/device';
+
+import { MEMORY_API_URL } from './memoryServer';
 
 interface RenderOptions {
   url?: string;

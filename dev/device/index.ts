@@ -1,3 +1,4 @@
+import type { Device } from '@/device';
 
 import { createFakeCalendar, type FakeCalendar } from './calendar';
 import { createFakeDatePicker, type FakeDatePicker } from './datePicker';
@@ -14,8 +15,6 @@ import { createFakeSockets, type FakeSockets } from './sockets';
 import { createFakeSpeech, type FakeSpeech } from './speech';
 import { createFakeStorage, type FakeStorage } from './storage';
 import { createFakeVideo, type FakeVideo } from './video';
-
-import type { Device } from '@/device';
 
 /** Stand-ins for the native adapters, shared by the browser preview and the tests. */
 export interface FakeDevice extends Device {

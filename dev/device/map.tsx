@@ -1,10 +1,10 @@
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native';
 
-import { MapGrid, UserDot } from './mapGrid';
-
 import type { MapAdapter, MapViewProps, MarkerProps } from '@/device/map';
 import type { Coordinates, Region } from '@/utils/region';
+
+import { MapGrid, UserDot } from './mapGrid';
 
 export interface FakeMap extends MapAdapter {
   /** The region of the map that mounted or moved last. */

@@ -1,9 +1,9 @@
 import '@expo/metro-runtime';
 
+import { TextInput } from 'react-native';
 
 import { registerApp } from '@/registerApp';
 import type { AppStore } from '@/store';
-import { TextInput } from 'react-native';
 
 import { createFakeDevice, type FakeDevice } from '../device';
 

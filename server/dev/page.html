@@ -4,10 +4,30 @@
   <meta name="viewport" content="width=device-width, initial-scale=1" />
   <title>Qalada development controls</title>
   <style>
-    body { font: 15px/1.4 system-ui; max-width: 44rem; margin: 2rem auto; padding: 0 1rem; background: #f4f6f8; color: #101820; }
-    section { background: #fff; border-radius: 16px; padding: 0.25rem 1.25rem 1rem; margin-block: 1rem; }
-    li { white-space: pre-line; margin-block: 0.75rem; }
-    button, select, input { font: inherit; padding: 0.4rem 0.7rem; }
+    body {
+      font: 15px/1.4 system-ui;
+      max-width: 44rem;
+      margin: 2rem auto;
+      padding: 0 1rem;
+      background: #f4f6f8;
+      color: #101820;
+    }
+    section {
+      background: #fff;
+      border-radius: 16px;
+      padding: 0.25rem 1.25rem 1rem;
+      margin-block: 1rem;
+    }
+    li {
+      white-space: pre-line;
+      margin-block: 0.75rem;
+    }
+    button,
+    select,
+    input {
+      font: inherit;
+      padding: 0.4rem 0.7rem;
+    }
   </style>
   <h1>Qalada development controls</h1>
 
@@ -37,7 +57,15 @@
         <option>BRENT</option>
         <option>XAU</option>
       </select>
-      <input name="value" aria-label="Value" type="number" min="0.0001" step="any" placeholder="470.00" required />
+      <input
+        name="value"
+        aria-label="Value"
+        type="number"
+        min="0.0001"
+        step="any"
+        placeholder="470.00"
+        required
+      />
       <button>Set</button>
       <button name="factor" value="1.012">+1.2%</button>
       <button name="factor" value="0.988">−1.2%</button>
@@ -55,20 +83,32 @@
   <script type="module">
     const getJson = async (path) => (await fetch(path)).json();
     const sendJson = (method, path, body) =>
-      fetch(path, { method, headers: { 'Content-Type': 'application/json' }, body: JSON.stringify(body) });
+      fetch(path, {
+        method,
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
+      });
 
     function renderList(id, lines) {
       const list = document.getElementById(id);
       // Replacing an unchanged list would clear the selection of a code being copied.
       if (list.textContent === lines.join('')) return;
-      list.replaceChildren(...lines.map((textContent) => Object.assign(document.createElement('li'), { textContent })));
+      list.replaceChildren(
+        ...lines.map((textContent) => Object.assign(document.createElement('li'), { textContent })),
+      );
     }
 
     async function refreshLists() {
       const emails = await getJson('/dev/emails');
-      renderList('emails', emails.map((email) => `${email.recipient}\n${email.text.split('\n')[0]}`));
+      renderList(
+        'emails',
+        emails.map((email) => `${email.recipient}\n${email.text.split('\n')[0]}`),
+      );
       const pushes = await getJson('/dev/pushes');
-      renderList('pushes', pushes.map((push) => `${push.title}\n${push.body}\n${push.to}`));
+      renderList(
+        'pushes',
+        pushes.map((push) => `${push.title}\n${push.body}\n${push.to}`),
+      );
     }
 
     const stepForm = document.getElementById('step');
@@ -86,12 +126,16 @@
       valueInput.value = (valueInput.value * (event.submitter.value || 1)).toFixed(4);
       const step = { symbol: symbolSelect.value, value: valueInput.value };
       const response = await sendJson('POST', '/dev/quotes', step);
-      showStepResult(response.ok ? `${step.symbol} is now ${step.value}.` : (await response.json()).message);
+      showStepResult(
+        response.ok ? `${step.symbol} is now ${step.value}.` : (await response.json()).message,
+      );
       await refreshLists();
     };
     document.getElementById('official-rates').onclick = async () => {
       const response = await sendJson('POST', '/dev/official-rates');
-      showStepResult(response.ok ? 'National Bank rates are published.' : (await response.json()).message);
+      showStepResult(
+        response.ok ? 'National Bank rates are published.' : (await response.json()).message,
+      );
     };
 
     const faultSelect = document.getElementById('fault');

@@ -1,14 +1,13 @@
 import type { SkipToken } from '@reduxjs/toolkit/query';
 
+import type { TypedEndpoint } from '@/store/responseCache';
+
 import {
   type QueryOptions,
   type QueryResult,
   type QuerySnapshot,
   useOfflineCopy,
 } from './useOfflineCopy';
-
-import type { TypedEndpoint } from '@/store/responseCache';
-
 
 export interface QueryState<Data> extends QuerySnapshot<Data> {
   refresh: () => Promise<void>;

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from './useLanguage';
-import { useNow } from './useNow';
-
 import { selectUtcOffsetMinutes } from '@/store/city';
 import { useAppSelector } from '@/store/hooks';
 import { type CityTime, createCityTime } from '@/utils/cityTime';
 
+import { useLanguage } from './useLanguage';
+import { useNow } from './useNow';
 
 export function useCityTime(): CityTime {
   const { t } = useTranslation();

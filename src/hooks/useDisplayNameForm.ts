@@ -3,13 +3,12 @@ import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createFieldErrorHandler, useWrite } from './useWrite';
-
 import { useUpdateAccountMutation } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 import { createRequiredText } from '@/utils/validation';
 
+import { createFieldErrorHandler, useWrite } from './useWrite';
 
 const MAX_NAME_LENGTH = 50;
 

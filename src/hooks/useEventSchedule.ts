@@ -1,10 +1,5 @@
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { useCachedSubset } from './useCachedSubset';
-import { useCityTime } from './useCityTime';
-import { useDetailPrefetch } from './useDetailPrefetch';
-import { type ListState, usePagedQuery } from './usePagedQuery';
-
 import { eventsApi } from '@/services/events';
 import { api, type EventCategory, type EventPeriod, type EventSummary } from '@/services/generated';
 import {
@@ -14,6 +9,11 @@ import {
   overlapsDays,
   type ScheduleEntry,
 } from '@/utils/eventSchedule';
+
+import { useCachedSubset } from './useCachedSubset';
+import { useCityTime } from './useCityTime';
+import { useDetailPrefetch } from './useDetailPrefetch';
+import { type ListState, usePagedQuery } from './usePagedQuery';
 
 interface EventSchedule extends ListState<ScheduleEntry<EventSummary>> {
   /** The list has events, but all of them have ended since it was fetched. */

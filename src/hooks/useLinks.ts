@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLanguage } from './useLanguage';
-
 import { useDevice } from '@/device';
 import { useAppDispatch } from '@/store/hooks';
 import { getServerUrl } from '@/store/serverUrl';
 import { showErrorToast } from '@/utils/toast';
 
+import { useLanguage } from './useLanguage';
 
 const ALLOWED_SCHEME = /^(https?|mailto|tel):/i;
 

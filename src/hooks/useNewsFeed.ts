@@ -1,11 +1,11 @@
 import { useCallback } from 'react';
 
+import { api, type NewsScope, type NewsSummary } from '@/services/generated';
+import { newsApi } from '@/services/news';
+
 import { useCachedSubset } from './useCachedSubset';
 import { useDetailPrefetch } from './useDetailPrefetch';
 import { type ListState, usePagedQuery } from './usePagedQuery';
-
-import { api, type NewsScope, type NewsSummary } from '@/services/generated';
-import { newsApi } from '@/services/news';
 
 /** The news list. The bodies of its first page are fetched too, for offline reading. */
 export function useNewsFeed(scope: NewsScope | undefined): ListState<NewsSummary> {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { type ListState, usePagedQuery } from './usePagedQuery';
-
 import type { OwnMedia } from '@/services/generated';
 import { MEDIA_LIST_ARGS, mediaApi } from '@/services/media';
 import { useAppSelector } from '@/store/hooks';
 import { type QueuedUpload, selectQueuedUploads } from '@/store/uploadQueue';
+
+import { type ListState, usePagedQuery } from './usePagedQuery';
 
 const CONVERSION_POLLING_INTERVAL_MS = 5000;
 

@@ -1,12 +1,11 @@
 import type { SkipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
 
-import type { QueryState } from './useCachedQuery';
-import { type QueryOptions, type QueryResult, useOfflineCopy } from './useOfflineCopy';
-
 import type { Page } from '@/services/pagedList';
 import type { TypedEndpoint } from '@/store/responseCache';
 
+import type { QueryState } from './useCachedQuery';
+import { type QueryOptions, type QueryResult, useOfflineCopy } from './useOfflineCopy';
 
 export interface ListState<Item> extends QueryState<Item[]> {
   loadNextPage?: () => void;

@@ -5,14 +5,14 @@ import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useSignIn } from './useSignIn';
-
 import type { PickedMedia } from '@/device/mediaPicker';
 import { useAppDispatch } from '@/store/hooks';
 import { enqueueUpload } from '@/store/uploadQueueThunks';
 import { MAX_CAPTION_LENGTH } from '@/utils/mediaLimits';
 import { showErrorToast } from '@/utils/toast';
 import { createOptionalText } from '@/utils/validation';
+
+import { useSignIn } from './useSignIn';
 
 interface UploadForm {
   control: Control<{ caption: string }>;

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useRef, useState } from 'react';
 
-import { type ListState, usePagedQuery } from './usePagedQuery';
-
 import type { OwnMedia, PublicMedia } from '@/services/generated';
 import { MEDIA_LIST_ARGS, mediaApi } from '@/services/media';
 import { goBack } from '@/utils/navigation';
+
+import { type ListState, usePagedQuery } from './usePagedQuery';
 
 interface ViewerItems {
   query: ListState<PublicMedia | OwnMedia>;

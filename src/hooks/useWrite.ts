@@ -2,8 +2,6 @@ import { useCallback } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from './useErrorText';
-
 import { type ApiError, toApiError } from '@/api';
 import { useDevice } from '@/device';
 import type { AppStore } from '@/store';
@@ -11,6 +9,8 @@ import { selectIsOnline } from '@/store/connectivity';
 import { useAppStore } from '@/store/hooks';
 import { selectIsSessionExpired, selectIsSignedIn } from '@/store/session';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
+
+import { useErrorText } from './useErrorText';
 
 export interface WriteOptions {
   successMessage?: string;

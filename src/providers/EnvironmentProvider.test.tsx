@@ -1,12 +1,12 @@
 import { act, render } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { EnvironmentProvider } from './EnvironmentProvider';
-
 import { createHttpClient } from '@/api';
 import { createAppStore } from '@/store';
 import { reviewDraftChanged } from '@/store/reviewDrafts';
 import { createFakeDevice } from '@dev/device';
+
+import { EnvironmentProvider } from './EnvironmentProvider';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,9 +1,9 @@
 import Decimal from 'decimal.js';
 import { randomUUID } from 'expo-crypto';
 
-import type { Alert, AlertWindow, QuoteSymbol } from './generated';
-
 import { formatDecimal, parseDecimalInput } from '@/utils/decimal';
+
+import type { Alert, AlertWindow, QuoteSymbol } from './generated';
 
 export const ALERT_WINDOWS: AlertWindow[] = ['1h', '24h'];
 export const THRESHOLD_PCT = { min: 0.5, max: 20, step: 0.5, initial: 1 } as const;

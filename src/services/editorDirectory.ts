@@ -1,3 +1,5 @@
+import type { Device } from '@/device';
+
 import {
   api,
   type ExportFormat,
@@ -7,8 +9,6 @@ import {
   type ListEditorTagsResponse,
 } from './generated';
 import { type Cursor, definePagedList, type ListArgs } from './pagedList';
-
-import type { Device } from '@/device';
 
 /** The server writes the whole export before it sends the first byte. */
 const DOWNLOAD_TIMEOUT_MS = 180_000;

@@ -1,6 +1,6 @@
-import { CONNECTED_POLL_MS, FALLBACK_POLL_MS, subscribeToLiveUpdates } from './liveUpdates';
-
 import { createFakeSockets } from '@dev/device/sockets';
+
+import { CONNECTED_POLL_MS, FALLBACK_POLL_MS, subscribeToLiveUpdates } from './liveUpdates';
 
 const ALL_TOPICS = ['quotes', 'officeRates'];
 

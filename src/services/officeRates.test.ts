@@ -1,3 +1,5 @@
+import { buildOffice, HOUR_MS } from '@test/factories/rates';
+
 import {
   findBestOffice,
   findBestRate,
@@ -5,8 +7,6 @@ import {
   isRateStale,
   removeExpiredRates,
 } from './officeRates';
-
-import { buildOffice, HOUR_MS } from '@test/factories/rates';
 
 const NOW = Date.parse('2027-01-10T09:00:00Z');
 const openingInOneHour = { state: 'closed', changesAt: '2027-01-10T10:00:00Z' };

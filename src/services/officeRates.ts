@@ -1,8 +1,8 @@
 import Decimal from 'decimal.js';
 
-import type { OfficeRateItem, RankedOffice } from './generated';
-
 import { resolveOpenState } from '@/utils/openStatus';
+
+import type { OfficeRateItem, RankedOffice } from './generated';
 
 /** In the office's terms: a user who buys dollars pays its `sell` rate. */
 export const RATE_SIDES = ['buy', 'sell'] as const;

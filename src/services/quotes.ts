@@ -1,9 +1,9 @@
 import Decimal from 'decimal.js';
 
-import type { OfficeCurrency, QuoteSymbol, QuoteUnit } from './generated';
-
 import { formatDecimal } from '@/utils/decimal';
 import { appendCurrencySign } from '@/utils/money';
+
+import type { OfficeCurrency, QuoteSymbol, QuoteUnit } from './generated';
 
 export const QUOTE_SYMBOLS: QuoteSymbol[] = ['USDKZT', 'EURKZT', 'RUBKZT', 'BRENT', 'XAU'];
 

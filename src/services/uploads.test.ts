@@ -1,8 +1,8 @@
-import { sendMultipart } from './uploads';
-
 import { createHttpClient } from '@/api';
 import { createFakeFiles } from '@dev/device/files';
 import { SAMPLE_PHOTO } from '@dev/device/mediaPicker';
+
+import { sendMultipart } from './uploads';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

@@ -1,16 +1,16 @@
 import type { BaseQueryApi, QueryReturnValue } from '@reduxjs/toolkit/query';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
+import type { ApiError } from '@/api';
+import type { Device } from '@/device';
+import type { LocalFile } from '@/device/files';
+
 import {
   api,
   type CreateOrganizationImportResponse,
   type UploadCoverResponse,
   type UploadMediaResponse,
 } from './generated';
-
-import type { ApiError } from '@/api';
-import type { Device } from '@/device';
-import type { LocalFile } from '@/device/files';
 
 export interface UploadArgs {
   file: LocalFile;

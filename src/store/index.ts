@@ -2,6 +2,9 @@ import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
 import { type Persistor, persistStore } from 'redux-persist';
 
+import type { Device } from '@/device';
+import { api } from '@/services/generated';
+
 import { citySlice } from './city';
 import { connectivitySlice } from './connectivity';
 import { draftsSlice } from './drafts';
@@ -16,9 +19,6 @@ import { searchHistorySlice } from './searchHistory';
 import { sessionSlice } from './session';
 import { uploadQueueSlice } from './uploadQueue';
 import { userPositionSlice } from './userPosition';
-
-import type { Device } from '@/device';
-import { api } from '@/services/generated';
 
 /** Thunks receive this as their extra argument. */
 export interface StoreEnvironment {

@@ -1,9 +1,9 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { type PersistConfig, persistReducer } from 'redux-persist';
 
-import { isOfflineCache, type OfflineCache } from './offlineCache';
-
 import type { KeyValueStorage } from '@/device/storage';
+
+import { isOfflineCache, type OfflineCache } from './offlineCache';
 
 /** Raise this with a migration when the shape of a persisted slice changes. */
 const STATE_VERSION = 1;

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { sessionStarted } from './session';
-
 import { getSystemLanguage, type Language } from '@/locales';
+
+import { sessionStarted } from './session';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];

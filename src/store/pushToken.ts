@@ -1,8 +1,8 @@
+import { api } from '@/services/generated';
+
 import { selectIsSignedIn, selectUser } from './session';
 
 import type { AppThunk } from '.';
-
-import { api } from '@/services/generated';
 
 /** Saves this phone's push token to the account. Resolves to whether the account now has it. */
 export function registerPushToken(): AppThunk<Promise<boolean>> {

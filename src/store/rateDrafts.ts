@@ -1,9 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { accountChanged } from './session';
-
 import type { EditorOfficeRate } from '@/services/generated';
 import { getRateKey, type RateTexts } from '@/utils/rateEntry';
+
+import { accountChanged } from './session';
 
 /** Offices reprice several times a day, so an older draft needs the editor's approval. */
 const DRAFT_MAX_AGE_MS = 2 * 60 * 60 * 1000;

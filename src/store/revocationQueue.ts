@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { toApiError } from '@/api';
+
 import { endSession } from './sessionThunks';
 
 import type { AppThunk } from '.';
-
-import { toApiError } from '@/api';
 
 const initialState: { tokens: string[] } = { tokens: [] };
 

@@ -1,11 +1,11 @@
+import { EMPTY_CRITERIA } from '@/services/directory';
+
 import {
   getSearchLabel,
   MAX_RECENT_SEARCH_COUNT,
   searchHistorySlice,
   searchRecorded,
 } from './searchHistory';
-
-import { EMPTY_CRITERIA } from '@/services/directory';
 
 function recordTexts(texts) {
   const actions = texts.map((text) => searchRecorded({ ...EMPTY_CRITERIA, text }));

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { accountChanged } from './session';
-
 import type { SearchCriteria } from '@/services/directory';
+
+import { accountChanged } from './session';
 
 export const MAX_RECENT_SEARCH_COUNT = 8;
 

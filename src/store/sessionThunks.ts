@@ -1,3 +1,5 @@
+import { addTagTypes, api, type Session } from '@/services/generated';
+
 import { offlineCacheCleared } from './offlineCache';
 import {
   accountChanged,
@@ -7,8 +9,6 @@ import {
 } from './session';
 
 import type { AppThunk } from '.';
-
-import { addTagTypes, api, type Session } from '@/services/generated';
 
 /** Returns to the guest state and drops everything cached for the account. */
 export function endSession(): AppThunk {

@@ -1,10 +1,10 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { networkChanged, selectIsOnline } from './connectivity';
-import { selectIsSignedIn, selectUser } from './session';
-
 import type { ApiError } from '@/api';
 import type { MediaType } from '@/services/generated';
+
+import { networkChanged, selectIsOnline } from './connectivity';
+import { selectIsSignedIn, selectUser } from './session';
 
 /** Bounds the retries of an upload that always breaks while the API answers other requests. */
 const MAX_AUTOMATIC_ATTEMPTS = 3;

@@ -1,5 +1,11 @@
 import { nanoid } from '@reduxjs/toolkit';
 
+import { type ApiError, toApiError } from '@/api';
+import type { PickedMedia } from '@/device/mediaPicker';
+import type { OwnMedia } from '@/services/generated';
+import { MEDIA_LIST_ARGS, mediaApi } from '@/services/media';
+import { uploadsApi } from '@/services/uploads';
+
 import { selectUser } from './session';
 import {
   type QueuedUpload,
@@ -11,12 +17,6 @@ import {
 } from './uploadQueue';
 
 import type { AppThunk } from '.';
-
-import { type ApiError, toApiError } from '@/api';
-import type { PickedMedia } from '@/device/mediaPicker';
-import type { OwnMedia } from '@/services/generated';
-import { MEDIA_LIST_ARGS, mediaApi } from '@/services/media';
-import { uploadsApi } from '@/services/uploads';
 
 export const FILE_MISSING_ERROR: ApiError = { status: 422, code: 'local_file_missing' };
 

@@ -1,6 +1,6 @@
-import { containsWords } from './textFilter';
-
 import { getLocalName, type Language } from '@/locales';
+
+import { containsWords } from './textFilter';
 
 interface Category {
   id: string;

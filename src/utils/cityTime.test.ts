@@ -1,7 +1,6 @@
-import { createCityTime } from './cityTime';
-
 import { createTranslator } from '@/locales';
 
+import { createCityTime } from './cityTime';
 
 // 01:00 on Monday in the city, while it is still Sunday in UTC.
 const NOW = Date.parse('2027-01-10T20:00:00Z');

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { formatWeeklyHours } from './weeklyHours';
-
 import { createTranslator } from '@/locales';
+
+import { formatWeeklyHours } from './weeklyHours';
 
 const { t } = createTranslator('ru');
 

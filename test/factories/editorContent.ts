@@ -1,8 +1,3 @@
-import { buildSession } from './account';
-import { buildEvent } from './events';
-import { buildMedia } from './media';
-import { buildArticle } from './news';
-
 import type {
   EditorEvent,
   EditorNewsArticle,
@@ -10,6 +5,11 @@ import type {
   ModeratedMedia,
   ModeratedReview,
 } from '@/services/generated';
+
+import { buildSession } from './account';
+import { buildEvent } from './events';
+import { buildMedia } from './media';
+import { buildArticle } from './news';
 
 const CREATED_AT = '2027-01-01T00:00:00Z';
 

@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { measureFunction } from 'reassure';
 
-import { measureApp } from './measureApp';
-
 import { createClusterIndex } from '@/utils/clusters';
 import { createFakeDevice } from '@dev/device';
 import { enterText, press } from '@test/actions';
@@ -12,6 +10,8 @@ import { buildArticle } from '@test/factories/news';
 import { buildCategory, buildOrganization } from '@test/factories/organizations';
 import { setUpMemoryServer } from '@test/memoryServer';
 import { renderApp } from '@test/renderApp';
+
+import { measureApp } from './measureApp';
 
 const PAGE_SIZE = 20;
 const server = setUpMemoryServer();

@@ -1,7 +1,8 @@
-import type { MediaPickResult, MediaSource, PickedMedia } from '@/device/mediaPicker';
-import type { VideoPlayerProps } from '@/device/video';
 import { createElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+
+import type { MediaPickResult, MediaSource, PickedMedia } from '@/device/mediaPicker';
+import type { VideoPlayerProps } from '@/device/video';
 
 import type { FakeDevice } from '../../device';
 import type { FakeFiles } from '../../device/files';

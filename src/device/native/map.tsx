@@ -8,10 +8,10 @@ import GoogleMapView, {
   type Region as GoogleRegion,
 } from 'react-native-maps';
 
-import type { MapAdapter, MapViewProps, MarkerProps } from '../map';
-
 import { DARK_MAP_RULES, LIGHT_MAP_RULES } from '@/theme/mapStyles';
 import type { Coordinates, Region } from '@/utils/region';
+
+import type { MapAdapter, MapViewProps, MarkerProps } from '../map';
 
 const CAMERA_ANIMATION_MS = 350;
 const MARKER_DRAW_MS = 250;

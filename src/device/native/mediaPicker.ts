@@ -10,9 +10,9 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import type { MediaPickerAdapter, MediaPickResult, MediaSource, PickedMedia } from '../mediaPicker';
-
 import { MAX_VIDEO_SECONDS } from '@/utils/mediaLimits';
+
+import type { MediaPickerAdapter, MediaPickResult, MediaSource, PickedMedia } from '../mediaPicker';
 
 /** The largest size that the server keeps. */
 const MAX_PHOTO_SIDE = 2560;

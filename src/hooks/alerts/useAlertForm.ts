@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSignIn } from '../useSignIn';
-
-import type { AlertCollection } from './useAlerts';
-
 import { useDevice } from '@/device';
 import { type AlertDraft, formatThreshold, parseThreshold } from '@/services/alerts';
 import type { AlertWindow } from '@/services/generated';
 import { showSuccessToast } from '@/utils/toast';
+
+import { useSignIn } from '../useSignIn';
+
+import type { AlertCollection } from './useAlerts';
 
 interface AlertFormValues {
   thresholdText: string;

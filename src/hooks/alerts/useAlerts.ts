@@ -1,12 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
 
-import { useCachedQuery } from '../useCachedQuery';
-import type { ListState } from '../usePagedQuery';
-import { useWrite, type WriteOptions } from '../useWrite';
-
-import { type PushDelivery, usePushDelivery } from './usePushDelivery';
-
 import type { AlertDraft } from '@/services/alerts';
 import {
   type Alert,
@@ -16,6 +10,12 @@ import {
 } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
+
+import { useCachedQuery } from '../useCachedQuery';
+import type { ListState } from '../usePagedQuery';
+import { useWrite, type WriteOptions } from '../useWrite';
+
+import { type PushDelivery, usePushDelivery } from './usePushDelivery';
 
 export interface AlertCollection {
   query: ListState<Alert>;

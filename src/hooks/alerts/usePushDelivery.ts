@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
-import { useIsForeground } from '../useIsForeground';
-
 import { useDevice } from '@/device';
 import type { NotificationPermission } from '@/device/notifications';
 import { useAppDispatch } from '@/store/hooks';
 import { registerPushToken } from '@/store/pushToken';
+
+import { useIsForeground } from '../useIsForeground';
 
 export interface PushDelivery {
   /** Why this phone would receive no push. */

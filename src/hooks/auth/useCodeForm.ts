@@ -1,14 +1,14 @@
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-import { useWrite } from '../useWrite';
-
-import { useCloseSignIn } from './useCloseSignIn';
-
 import type { ApiError } from '@/api';
 import { useCreateSessionMutation } from '@/services/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/sessionThunks';
+
+import { useWrite } from '../useWrite';
+
+import { useCloseSignIn } from './useCloseSignIn';
 
 export const CODE_LENGTH = 6;
 

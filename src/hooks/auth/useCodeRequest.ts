@@ -1,6 +1,6 @@
-import { useWrite, type WriteOptions } from '../useWrite';
-
 import { useRequestCodeMutation } from '@/services/generated';
+
+import { useWrite, type WriteOptions } from '../useWrite';
 
 interface CodeRequest {
   /** Resolves to the time from which another code may be requested, or to nothing on failure. */

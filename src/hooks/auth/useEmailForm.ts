@@ -5,12 +5,12 @@ import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useAppSelector } from '@/store/hooks';
+import { selectUser } from '@/store/session';
+
 import { createFieldErrorHandler } from '../useWrite';
 
 import { useCodeRequest } from './useCodeRequest';
-
-import { useAppSelector } from '@/store/hooks';
-import { selectUser } from '@/store/session';
 
 interface EmailForm {
   control: Control<{ email: string }>;

@@ -1,3 +1,4 @@
+import { useGetConfigQuery } from '@/services/generated';
 
 import { useAccountSync } from './useAccountSync';
 import { useConnectivityMonitor } from './useConnectivityMonitor';
@@ -6,8 +7,6 @@ import { useLiveUpdates } from './useLiveUpdates';
 import { useRateAlertNotifications } from './useRateAlertNotifications';
 import { useSessionRevocation } from './useSessionRevocation';
 import { useUploadQueueRunner } from './useUploadQueueRunner';
-
-import { useGetConfigQuery } from '@/services/generated';
 
 /** The work that continues whichever screen is open. */
 export function useBackgroundTasks(): void {

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
-import { useLanguage } from '../useLanguage';
-import { useSignIn } from '../useSignIn';
-
 import { useGetAccountQuery, useUpdateAccountMutation } from '@/services/generated';
 import { selectIsOnline } from '@/store/connectivity';
 import { useAppSelector } from '@/store/hooks';
 import { selectIsSessionExpired, selectIsSignedIn } from '@/store/session';
+
+import { useLanguage } from '../useLanguage';
+import { useSignIn } from '../useSignIn';
 
 /** Keeps the role current, saves the language to the account, and opens sign-in after a 401. */
 export function useAccountSync(): void {

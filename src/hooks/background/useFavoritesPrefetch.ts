@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
+import { api } from '@/services/generated';
+
 import { useFavorites } from '../directory/useFavorites';
 import { useDetailPrefetch } from '../useDetailPrefetch';
-
-import { api } from '@/services/generated';
 
 /** Keeps the favourites, their details and the offices' rates in the offline cache. */
 export function useFavoritesPrefetch(): void {

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 
-import { useIsForeground } from '../useIsForeground';
-
 import { useDevice } from '@/device';
 import { api } from '@/services/generated';
 import { subscribeToLiveUpdates } from '@/services/liveUpdates';
 import { selectIsOnline } from '@/store/connectivity';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { getServerUrl } from '@/store/serverUrl';
+
+import { useIsForeground } from '../useIsForeground';
 
 /** Refetches the open quote and office rate queries when the server announces a change. */
 export function useLiveUpdates(): void {

@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useIsForeground } from '../useIsForeground';
-
 import { useDevice } from '@/device';
 import { QUOTE_SYMBOLS } from '@/services/quotes';
 import { selectIsOnline } from '@/store/connectivity';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { registerPushToken } from '@/store/pushToken';
 import { selectIsSignedIn, selectUser } from '@/store/session';
+
+import { useIsForeground } from '../useIsForeground';
 
 const pushDataSchema = z.object({ symbol: z.enum(QUOTE_SYMBOLS) });
 

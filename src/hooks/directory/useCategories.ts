@@ -1,7 +1,7 @@
+import { api, type CategoryItem } from '@/services/generated';
+
 import { useCachedQuery } from '../useCachedQuery';
 import type { ListState } from '../usePagedQuery';
-
-import { api, type CategoryItem } from '@/services/generated';
 
 export function useCategories(): ListState<CategoryItem> {
   const query = useCachedQuery(api.endpoints.listCategories, undefined);

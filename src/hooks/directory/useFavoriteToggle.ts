@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { useSignIn } from '../useSignIn';
-import { useWrite } from '../useWrite';
-
 import { useDevice } from '@/device';
 import {
   type OrganizationDetail,
   useAddFavoriteMutation,
   useRemoveFavoriteMutation,
 } from '@/services/generated';
+
+import { useSignIn } from '../useSignIn';
+import { useWrite } from '../useWrite';
 
 interface FavoriteToggle {
   isFavorite: boolean;

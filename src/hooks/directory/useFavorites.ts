@@ -1,11 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { type ListState, usePagedQuery } from '../usePagedQuery';
-
 import type { FavoriteOrganization } from '@/services/generated';
 import { profileApi } from '@/services/profile';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
+
+import { type ListState, usePagedQuery } from '../usePagedQuery';
 
 /** The server's largest page, so that one request puts a usual list in the offline cache. */
 const PAGE_SIZE = 100;

@@ -1,13 +1,13 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
+import { buildFilterArgs, type SearchCriteria } from '@/services/directory';
+import { api, type PinPage } from '@/services/generated';
+import { getRegionBounds, type Region } from '@/utils/region';
+
 import { type QueryState, useCachedQuery } from '../useCachedQuery';
 import { useDebouncedValue } from '../useDebouncedValue';
 
 import { useOpenStatusRefresh } from './useOpenStatusRefresh';
-
-import { buildFilterArgs, type SearchCriteria } from '@/services/directory';
-import { api, type PinPage } from '@/services/generated';
-import { getRegionBounds, type Region } from '@/utils/region';
 
 const VIEWPORT_SCALE = 1.5;
 const QUERY_OPTIONS = { persist: false, keepPreviousData: true };

@@ -1,8 +1,8 @@
 import { renderHook } from '@testing-library/react-native';
 
-import { useOpenStatusRefresh } from './useOpenStatusRefresh';
-
 import { api } from '@/services/generated';
+
+import { useOpenStatusRefresh } from './useOpenStatusRefresh';
 
 const mockDispatch = jest.fn();
 jest.mock('@/store/hooks', () => ({ useAppDispatch: () => mockDispatch }));

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 
-import { type ListState, usePagedQuery } from '../usePagedQuery';
-import { useUserPosition } from '../useUserPosition';
-
-import { useOpenStatusRefresh } from './useOpenStatusRefresh';
-
 import { buildFilterArgs, directoryApi, type SearchCriteria } from '@/services/directory';
 import type { OrganizationSummary, SearchSort } from '@/services/generated';
 import { selectIsOnline } from '@/store/connectivity';
 import { useAppSelector } from '@/store/hooks';
 import { haveSameLabel, selectRecentSearches } from '@/store/searchHistory';
 import { sortByDistance } from '@/utils/distance';
+
+import { type ListState, usePagedQuery } from '../usePagedQuery';
+import { useUserPosition } from '../useUserPosition';
+
+import { useOpenStatusRefresh } from './useOpenStatusRefresh';
 
 export interface SearchResults extends ListState<OrganizationSummary> {
   correctedQuery: string | undefined;

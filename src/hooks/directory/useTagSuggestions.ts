@@ -1,8 +1,8 @@
-import { useCachedQuery } from '../useCachedQuery';
-import type { ListState } from '../usePagedQuery';
-
 import type { SearchCriteria } from '@/services/directory';
 import { api } from '@/services/generated';
+
+import { useCachedQuery } from '../useCachedQuery';
+import type { ListState } from '../usePagedQuery';
 
 const SUGGESTION_COUNT = 40;
 

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useLanguage } from '../useLanguage';
-
 import { useDevice } from '@/device';
 import type { SpeechError } from '@/device/speech';
 import type { Language } from '@/locales';
+
+import { useLanguage } from '../useLanguage';
 
 const SPEECH_LOCALES: Record<Language, string> = { ru: 'ru-RU', kk: 'kk-KZ' };
 

@@ -2,8 +2,6 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type EditorForm, useEditorForm } from './useEditorForm';
-
 import {
   type EditorNewsArticle,
   type NewsScope,
@@ -15,6 +13,8 @@ import {
 import { getDraftKey } from '@/store/drafts';
 import { createPublicationFields } from '@/utils/publicationFields';
 import { createOptionalText } from '@/utils/validation';
+
+import { type EditorForm, useEditorForm } from './useEditorForm';
 
 const MAX_SOURCE_LENGTH = 200;
 

@@ -1,7 +1,7 @@
-import { useWrite } from '../useWrite';
-
 import { useDevice } from '@/device';
 import { useUploadCoverFileMutation } from '@/services/uploads';
+
+import { useWrite } from '../useWrite';
 
 export interface CoverUpload {
   isUploading: boolean;

@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createFieldErrorHandler, useWrite } from '../useWrite';
-
-import { type DraftFormOptions, type DraftState, useDraftForm } from './useDraftForm';
-
 import { draftRemoved } from '@/store/drafts';
 import { useAppDispatch } from '@/store/hooks';
 import { goBack } from '@/utils/navigation';
 import { hideToast, showErrorToast } from '@/utils/toast';
+
+import { createFieldErrorHandler, useWrite } from '../useWrite';
+
+import { type DraftFormOptions, type DraftState, useDraftForm } from './useDraftForm';
 
 interface Options<Values extends FieldValues, Intent> extends DraftFormOptions<Values> {
   /**

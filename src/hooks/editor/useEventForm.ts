@@ -2,8 +2,6 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type EditorForm, useEditorForm } from './useEditorForm';
-
 import {
   type EditorEvent,
   type EventCategory,
@@ -17,6 +15,8 @@ import {
 import { getDraftKey } from '@/store/drafts';
 import { createPublicationFields } from '@/utils/publicationFields';
 import { createOptionalText, createRequiredText } from '@/utils/validation';
+
+import { type EditorForm, useEditorForm } from './useEditorForm';
 
 const MAX_VENUE_LENGTH = 200;
 const MAX_PRICE_LENGTH = 100;

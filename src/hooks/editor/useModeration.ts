@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../useWrite';
-
 import {
   type MediaDecision,
   type ReviewDecision,
@@ -11,6 +9,8 @@ import {
   useModerateReviewMutation,
   useSuspendUserMutation,
 } from '@/services/generated';
+
+import { useWrite } from '../useWrite';
 
 /** Each write resolves to whether it succeeded. */
 export interface Moderation {

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type EditorForm, useEditorForm } from '../editor/useEditorForm';
-
 import {
   type CategoryIcon,
   type EditorCategory,
@@ -12,6 +10,8 @@ import {
 } from '@/services/generated';
 import { getDraftKey } from '@/store/drafts';
 import { createRequiredText } from '@/utils/validation';
+
+import { type EditorForm, useEditorForm } from '../editor/useEditorForm';
 
 const MAX_NAME_LENGTH = 100;
 

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { type QueryState, useCachedQuery } from '../useCachedQuery';
-import { useLanguage } from '../useLanguage';
-
 import { api, type CategoryIcon, type EditorCategory } from '@/services/generated';
 import { flattenCategoryTree, type TreeNode } from '@/utils/categoryTree';
+
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
+import { useLanguage } from '../useLanguage';
 
 export type CategoryNode = TreeNode<EditorCategory>;
 

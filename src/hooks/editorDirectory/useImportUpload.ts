@@ -2,12 +2,12 @@ import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useErrorText } from '../useErrorText';
-import { useWrite } from '../useWrite';
-
 import { useDevice } from '@/device';
 import type { PickedDocument } from '@/device/documents';
 import { useUploadImportFileMutation } from '@/services/uploads';
+
+import { useErrorText } from '../useErrorText';
+import { useWrite } from '../useWrite';
 
 export const MAX_IMPORT_MEGABYTES = 50;
 

@@ -1,8 +1,5 @@
 import { useEffect, useState } from 'react';
 
-import { type QueryState, useCachedQuery } from '../useCachedQuery';
-import type { QueryOptions } from '../useOfflineCopy';
-
 import {
   api,
   type ListOrganizationImportsResponse,
@@ -10,6 +7,9 @@ import {
   type OrganizationImportSummary,
 } from '@/services/generated';
 import { useAppDispatch } from '@/store/hooks';
+
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
+import type { QueryOptions } from '../useOfflineCopy';
 
 const POLLING_INTERVAL_MS = 1500;
 const DIRECTORY_TAGS = ['organizations', 'categories', 'tags', 'officeRates', 'summary'] as const;

@@ -2,8 +2,6 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type EditorForm, useEditorForm } from '../editor/useEditorForm';
-
 import {
   type EditorOrganization,
   type OrganizationCreate,
@@ -15,6 +13,8 @@ import { getDraftKey } from '@/store/drafts';
 import { formatPhone } from '@/utils/contacts';
 import type { Coordinates } from '@/utils/region';
 import { createOptionalText, createRequiredText } from '@/utils/validation';
+
+import { type EditorForm, useEditorForm } from '../editor/useEditorForm';
 
 export const ORGANIZATION_LIMITS = {
   nameLength: 200,

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '../useWrite';
-
 import type { ApiError } from '@/api';
 import {
   api,
@@ -19,6 +17,8 @@ import {
 } from '@/store/rateDrafts';
 import { getRateKey, parseRateTexts } from '@/utils/rateEntry';
 import { showErrorToast } from '@/utils/toast';
+
+import { useWrite } from '../useWrite';
 
 interface RateSave {
   /** With `confirmsUnusual`, rows that the server asked to confirm are sent as confirmed. */

@@ -3,10 +3,10 @@ import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createFieldErrorHandler, useWrite } from '../useWrite';
-
 import { type EditorTag, useCreateTagMutation, useRenameTagMutation } from '@/services/generated';
 import { createRequiredText } from '@/utils/validation';
+
+import { createFieldErrorHandler, useWrite } from '../useWrite';
 
 export const MAX_TAG_LENGTH = 50;
 

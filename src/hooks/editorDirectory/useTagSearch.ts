@@ -1,8 +1,8 @@
+import { api, type ListEditorTagsResponse } from '@/services/generated';
+
 import { EDITOR_LIST_OPTIONS } from '../editor/useListFilters';
 import { type QueryState, useCachedQuery } from '../useCachedQuery';
 import { useDebouncedValue } from '../useDebouncedValue';
-
-import { api, type ListEditorTagsResponse } from '@/services/generated';
 
 const SUGGESTION_COUNT = 12;
 

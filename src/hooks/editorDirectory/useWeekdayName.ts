@@ -1,6 +1,6 @@
-import { useCityTime } from '../useCityTime';
-
 import { capitalizeText } from '@/utils/text';
+
+import { useCityTime } from '../useCityTime';
 
 /** Returns a function that names a day (0 is Monday) in full. */
 export function useWeekdayName(): (day: number) => string {

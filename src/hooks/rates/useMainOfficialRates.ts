@@ -1,7 +1,7 @@
-import { useCachedQuery } from '../useCachedQuery';
-
 import { api, type OfficialRateItem } from '@/services/generated';
 import { OFFICE_CURRENCIES } from '@/utils/money';
+
+import { useCachedQuery } from '../useCachedQuery';
 
 /** The National Bank's USD, EUR and RUB rates; empty until they are known. */
 export function useMainOfficialRates(): OfficialRateItem[] {

@@ -1,11 +1,5 @@
 import { useEffect, useMemo } from 'react';
 
-import { useCachedQuery } from '../useCachedQuery';
-import { useNow } from '../useNow';
-import type { ListState } from '../usePagedQuery';
-
-import { useRatesPrefetch } from './useRatesPrefetch';
-
 import { api, type RankedOffice } from '@/services/generated';
 import {
   findBestOffice,
@@ -20,6 +14,12 @@ import { selectCurrency, selectRateSide } from '@/store/rateSelection';
 import { sortByDistance } from '@/utils/distance';
 import { resolveOpenState } from '@/utils/openStatus';
 import type { Coordinates } from '@/utils/region';
+
+import { useCachedQuery } from '../useCachedQuery';
+import { useNow } from '../useNow';
+import type { ListState } from '../usePagedQuery';
+
+import { useRatesPrefetch } from './useRatesPrefetch';
 
 interface RankingOptions {
   isOpenOnly: boolean;

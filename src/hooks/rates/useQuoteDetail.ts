@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import { type QueryState, useCachedQuery } from '../useCachedQuery';
-
 import {
   api,
   type HistoryRange,
@@ -9,6 +7,8 @@ import {
   type QuoteHistory,
   type QuoteSymbol,
 } from '@/services/generated';
+
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
 
 export interface QuoteDetail {
   /** Its data is null if the feed has no quote for the symbol. Its refresh includes the history. */

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
+import type { ReviewItem } from '@/services/generated';
+import { reviewsApi } from '@/services/reviews';
+
 import { type ListState, usePagedQuery } from '../usePagedQuery';
 
 import { useOwnReview } from './useOwnReview';
-
-import type { ReviewItem } from '@/services/generated';
-import { reviewsApi } from '@/services/reviews';
 
 /** The organization's reviews, newest first, after the user's own even if that one is hidden. */
 export function useOrganizationReviews(organizationId: string): ListState<ReviewItem> {

@@ -1,10 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { type QueryState, useCachedQuery } from '../useCachedQuery';
-
 import { api, type OwnReview } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
+
+import { type QueryState, useCachedQuery } from '../useCachedQuery';
 
 /** `data` is null if the user has no review of the organization, and undefined for a guest. */
 export function useOwnReview(organizationId: string): QueryState<OwnReview | null> {

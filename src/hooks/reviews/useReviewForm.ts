@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useWrite } from '../useWrite';
-
 import { type ReviewItem, useSaveReviewMutation } from '@/services/generated';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import {
@@ -13,6 +11,8 @@ import {
   selectReviewDraft,
 } from '@/store/reviewDrafts';
 import { createOptionalText } from '@/utils/validation';
+
+import { useWrite } from '../useWrite';
 
 export const MAX_REVIEW_LENGTH = 1000;
 

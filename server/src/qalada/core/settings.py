@@ -22,7 +22,7 @@ def validate_sender(sender: str) -> str:
     # The header parser raises assorted errors on malformed input, so the shape is checked first.
     is_valid = re.fullmatch(rf"{EMAIL_PATTERN}|[^<>@\r\n]*<{EMAIL_PATTERN}>", sender)
     if not is_valid or email_policy.header_factory("From", sender).defects:
-        raise ValueError("expected user@example.com or Name <user@example.com>")
+        raise ValueError("expected ADDRESS or NAME <ADDRESS>")
     return sender
 
 

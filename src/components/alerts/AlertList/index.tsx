@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PushNotice } from '../PushNotice';
-
 import { InstrumentTile } from '@/components/rates/InstrumentTile';
 import { CardGroup } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -15,6 +13,8 @@ import { useCityTime } from '@/hooks/useCityTime';
 import { formatThreshold } from '@/services/alerts';
 import type { Alert } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import { PushNotice } from '../PushNotice';
 
 interface Props {
   collection: AlertCollection;

@@ -2,9 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PushNotice } from '../PushNotice';
-import { ThresholdField } from '../ThresholdField';
-
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
@@ -21,6 +18,9 @@ import { api } from '@/services/generated';
 import { formatQuotePrice } from '@/services/quotes';
 import { spacing } from '@/theme';
 import { computePercentage } from '@/utils/money';
+
+import { PushNotice } from '../PushNotice';
+import { ThresholdField } from '../ThresholdField';
 
 interface Props {
   draft: AlertDraft;

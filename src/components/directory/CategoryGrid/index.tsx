@@ -2,8 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { pickFeaturedCategories } from './pickFeaturedCategories';
-
 import { CategoryTile } from '@/components/organizations/CategoryTile';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -14,6 +12,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
 import type { CategoryItem } from '@/services/generated';
 import { radii, sizes, spacing } from '@/theme';
+
+import { pickFeaturedCategories } from './pickFeaturedCategories';
 
 /** A column must hold a word such as "Дәріханалар" at the user's font scale. */
 const MIN_COLUMN_WIDTH = 82;

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 
+import { hasSearchTerms } from '@/services/directory';
+
 import { CategoryTree } from '../CategoryTree';
 import { ResultList, type ResultListProps } from '../ResultList';
 import { StartPage } from '../StartPage';
 import { TagCloud } from '../TagCloud';
-
-import { hasSearchTerms } from '@/services/directory';
 
 /** What lies under the header. Memoized, so a keystroke re-renders only the search field. */
 export const DirectoryContent = memo(function DirectoryContent(props: ResultListProps): ReactNode {

@@ -1,9 +1,6 @@
 import { memo, type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { MapStatus } from '../MapStatus';
-import { PreviewCard } from '../PreviewCard';
-
 import { ClusteredMap } from '@/components/map/ClusteredMap';
 import { MapPin } from '@/components/map/MapPin';
 import { CATEGORY_STYLES } from '@/components/organizations/categoryStyles';
@@ -15,6 +12,9 @@ import { useNow } from '@/hooks/useNow';
 import type { Pin, SearchSort } from '@/services/generated';
 import { resolveOpenState } from '@/utils/openStatus';
 import { createRegion, type Region, REGION_WIDTHS } from '@/utils/region';
+
+import { MapStatus } from '../MapStatus';
+import { PreviewCard } from '../PreviewCard';
 
 const NO_PINS: Pin[] = [];
 

@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SelectedTagChips, SuggestedTagChips } from '../TagChips';
-
 import { OpenNowChip } from '@/components/organizations/OpenNowChip';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { useCategories } from '@/hooks/directory/useCategories';
 import type { DirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
+
+import { SelectedTagChips, SuggestedTagChips } from '../TagChips';
 
 /** The rows of chips that narrow the results. Its children follow "open now". */
 export function FilterChips({

@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FilterChips } from '../FilterChips';
-
 import type { DirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { spacing } from '@/theme';
+
+import { FilterChips } from '../FilterChips';
 
 /** Floats its children and the filters over the top of the map. */
 export function MapOverlay({

@@ -2,11 +2,6 @@ import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { FilterChips } from '../FilterChips';
-import { SortChip, type SortProps } from '../SortChip';
-
-import { describeEmptyResult } from './describeEmptyResult';
-
 import { MapToggle } from '@/components/map/MapToggle';
 import { RouteSheet } from '@/components/map/RouteSheet';
 import { OrganizationRow } from '@/components/organizations/OrganizationRow';
@@ -18,6 +13,11 @@ import { useSearchResults } from '@/hooks/directory/useSearchResults';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
 import { sizes, spacing } from '@/theme';
 import type { Coordinates } from '@/utils/region';
+
+import { FilterChips } from '../FilterChips';
+import { SortChip, type SortProps } from '../SortChip';
+
+import { describeEmptyResult } from './describeEmptyResult';
 
 export interface ResultListProps extends SortProps {
   search: DirectorySearch;

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { VoiceErrorNotice } from '../VoiceErrorNotice';
-import { VoiceSheet } from '../VoiceSheet';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { SearchField } from '@/components/ui/SearchField';
 import { useVoiceInput } from '@/hooks/directory/useVoiceInput';
 import type { SearchMode } from '@/services/generated';
 import { floatingShadow } from '@/theme';
+
+import { VoiceErrorNotice } from '../VoiceErrorNotice';
+import { VoiceSheet } from '../VoiceSheet';
 
 interface Props {
   text: string;

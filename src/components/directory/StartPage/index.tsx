@@ -2,10 +2,6 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryGrid, CategoryGridSkeleton } from '../CategoryGrid';
-import { FeaturedOrganizations } from '../FeaturedOrganizations';
-import { RecentSearches } from '../RecentSearches';
-
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { QueryView } from '@/components/states/QueryView';
 import { StateMessage } from '@/components/states/StateMessage';
@@ -15,6 +11,10 @@ import { useOpenStatusRefresh } from '@/hooks/directory/useOpenStatusRefresh';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { api } from '@/services/generated';
+
+import { CategoryGrid, CategoryGridSkeleton } from '../CategoryGrid';
+import { FeaturedOrganizations } from '../FeaturedOrganizations';
+import { RecentSearches } from '../RecentSearches';
 
 const FEATURED_ARGS = { limit: 8 };
 

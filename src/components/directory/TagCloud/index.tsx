@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SuggestedTagChips } from '../TagChips';
-
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { QueryView } from '@/components/states/QueryView';
 import { StateMessage } from '@/components/states/StateMessage';
@@ -14,6 +12,8 @@ import { Text } from '@/components/ui/Text';
 import type { DirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useTagSuggestions } from '@/hooks/directory/useTagSuggestions';
 import { spacing } from '@/theme';
+
+import { SuggestedTagChips } from '../TagChips';
 
 /** Tag mode before the first tag is selected. */
 export function TagCloud({ search }: { search: DirectorySearch }): ReactNode {

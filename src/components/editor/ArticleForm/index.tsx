@@ -3,14 +3,6 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CoverField } from '../CoverField';
-import { DateTimeField } from '../DateTimeField';
-import { EditorFormPage } from '../EditorFormPage';
-import { MarkdownField } from '../MarkdownField';
-import { RecentSources } from '../RecentSources';
-import { type StatusAction, StatusButtons } from '../StatusButtons';
-import { TitleField } from '../TitleField';
-
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useArticleForm } from '@/hooks/editor/useArticleForm';
@@ -18,6 +10,14 @@ import { useCoverUpload } from '@/hooks/editor/useCoverUpload';
 import { useNow } from '@/hooks/useNow';
 import type { EditorNewsArticle, NewsStatus } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import { CoverField } from '../CoverField';
+import { DateTimeField } from '../DateTimeField';
+import { EditorFormPage } from '../EditorFormPage';
+import { MarkdownField } from '../MarkdownField';
+import { RecentSources } from '../RecentSources';
+import { type StatusAction, StatusButtons } from '../StatusButtons';
+import { TitleField } from '../TitleField';
 
 const SCOPES = ['city', 'country'] as const;
 

@@ -9,8 +9,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SelectBox } from '../SelectBox';
-
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -22,6 +20,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { useTheme } from '@/hooks/useTheme';
 import { selectUtcOffsetMinutes } from '@/store/city';
 import { useAppSelector } from '@/store/hooks';
+
+import { SelectBox } from '../SelectBox';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;

@@ -2,6 +2,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EVENT_CATEGORIES, EVENT_CATEGORY_TILES } from '@/components/events/categories';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { useCoverUpload } from '@/hooks/editor/useCoverUpload';
+import { useEventForm } from '@/hooks/editor/useEventForm';
+import type { EditorEvent, EventStatus } from '@/services/generated';
+
 import { CoverField } from '../CoverField';
 import { DateTimeField } from '../DateTimeField';
 import { EditorFormPage } from '../EditorFormPage';
@@ -10,12 +16,6 @@ import { SelectField } from '../SelectField';
 import { type StatusAction, StatusButtons } from '../StatusButtons';
 import { TitleField } from '../TitleField';
 import { VenueFields } from '../VenueFields';
-
-import { EVENT_CATEGORIES, EVENT_CATEGORY_TILES } from '@/components/events/categories';
-import { FormTextField } from '@/components/ui/FormTextField';
-import { useCoverUpload } from '@/hooks/editor/useCoverUpload';
-import { useEventForm } from '@/hooks/editor/useEventForm';
-import type { EditorEvent, EventStatus } from '@/services/generated';
 
 type Action = StatusAction<EventStatus>;
 

@@ -8,8 +8,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 
-import { MarkdownToolbar } from '../MarkdownToolbar';
-
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -23,6 +21,8 @@ import {
   type MarkdownFormat,
   type TextSelection,
 } from '@/utils/markdownEditing';
+
+import { MarkdownToolbar } from '../MarkdownToolbar';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;

@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ModerationCard } from '../ModerationCard';
-import type { Author } from '../SuspensionSheet';
-
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -12,6 +9,9 @@ import { SkeletonBlock, SkeletonLines } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ModeratedMedia } from '@/services/generated';
+
+import { ModerationCard } from '../ModerationCard';
+import type { Author } from '../SuspensionSheet';
 
 const PREVIEW_ASPECT_RATIO = 1.6;
 

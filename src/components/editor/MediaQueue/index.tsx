@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MediaCard, MediaCardSkeleton } from '../MediaCard';
-import { RejectionSheet } from '../RejectionSheet';
-import type { Author } from '../SuspensionSheet';
-
 import { QueryList } from '@/components/states/QueryList';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
 import { useModeration } from '@/hooks/editor/useModeration';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { editorContentApi } from '@/services/editorContent';
 import type { MediaModerationFilter, ModeratedMedia } from '@/services/generated';
+
+import { MediaCard, MediaCardSkeleton } from '../MediaCard';
+import { RejectionSheet } from '../RejectionSheet';
+import type { Author } from '../SuspensionSheet';
 
 /** Without a filter the server lists the pending and the reported items together. */
 const FILTERS = [undefined, 'reported', 'approved', 'rejected'] as const;

@@ -2,8 +2,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Author } from '../SuspensionSheet';
-
 import { Badge } from '@/components/ui/Badge';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
 import type { ModeratedMedia, ModeratedReview } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import type { Author } from '../SuspensionSheet';
 
 interface Props extends PropsWithChildren {
   item: ModeratedMedia | ModeratedReview;

@@ -2,9 +2,6 @@ import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ModerationCard } from '../ModerationCard';
-import type { Author } from '../SuspensionSheet';
-
 import { Stars } from '@/components/reviews/Stars';
 import { QueryList } from '@/components/states/QueryList';
 import { ChoiceChips } from '@/components/ui/ChoiceChips';
@@ -15,6 +12,9 @@ import { useModeration } from '@/hooks/editor/useModeration';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { editorContentApi } from '@/services/editorContent';
 import type { ModeratedReview, ReviewStatus } from '@/services/generated';
+
+import { ModerationCard } from '../ModerationCard';
+import type { Author } from '../SuspensionSheet';
 
 const FILTERS = ['reported', 'visible', 'hidden'] as const;
 

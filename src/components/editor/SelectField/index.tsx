@@ -7,10 +7,10 @@ import {
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SelectBox } from '../SelectBox';
-
 import { Field } from '@/components/ui/Field';
 import { OptionSheet, type SheetOption } from '@/components/ui/OptionSheet';
+
+import { SelectBox } from '../SelectBox';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;

@@ -3,8 +3,6 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { OrganizationSearchSheet } from '../OrganizationSearchSheet';
-
 import { LocationMap } from '@/components/map/LocationMap';
 import { PositionPicker } from '@/components/map/PositionPicker';
 import { CardGroup } from '@/components/ui/Card';
@@ -18,6 +16,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { EventValues } from '@/hooks/editor/useEventForm';
 import type { OrganizationSummary } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import { OrganizationSearchSheet } from '../OrganizationSearchSheet';
 
 /** An event's place: free text, optionally linked to an organization or pinned on the map. */
 export function VenueFields({ form }: { form: UseFormReturn<EventValues> }): ReactNode {

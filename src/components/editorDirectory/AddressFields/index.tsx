@@ -3,14 +3,14 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AddressSuggestions } from '../AddressSuggestions';
-import { PositionField } from '../PositionField';
-
 import { TextField } from '@/components/ui/TextField';
 import type { OrganizationValues } from '@/hooks/editorDirectory/useOrganizationForm';
 import type { GeocodeCandidate } from '@/services/generated';
 import { spacing } from '@/theme';
 import type { Coordinates } from '@/utils/region';
+
+import { AddressSuggestions } from '../AddressSuggestions';
+import { PositionField } from '../PositionField';
 
 /** The address with its suggestions, and the pin that a suggestion or the editor places. */
 export function AddressFields({ control }: { control: Control<OrganizationValues> }): ReactNode {

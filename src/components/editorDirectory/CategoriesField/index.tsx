@@ -3,9 +3,6 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { CategorySheet } from '../CategorySheet';
-import { ChipCloud, RemovableChip } from '../ChipCloud';
-
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { useCategoryTree } from '@/hooks/editorDirectory/useCategoryTree';
@@ -15,6 +12,9 @@ import {
 } from '@/hooks/editorDirectory/useOrganizationForm';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
+
+import { CategorySheet } from '../CategorySheet';
+import { ChipCloud, RemovableChip } from '../ChipCloud';
 
 export function CategoriesField({ control }: { control: Control<OrganizationValues> }): ReactNode {
   const { t } = useTranslation();

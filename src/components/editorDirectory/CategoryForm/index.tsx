@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryIconField } from '../CategoryIconField';
-import { ParentCategoryField } from '../ParentCategoryField';
-
 import { EditorFormPage } from '@/components/editor/EditorFormPage';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { useCategoryForm } from '@/hooks/editorDirectory/useCategoryForm';
 import type { EditorCategory } from '@/services/generated';
+
+import { CategoryIconField } from '../CategoryIconField';
+import { ParentCategoryField } from '../ParentCategoryField';
 
 export function CategoryForm({ category }: { category?: EditorCategory }): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,6 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CategoryNodeTile } from '../CategoryNodeTile';
-import { SheetRow } from '../SheetRow';
-
 import { QueryView } from '@/components/states/QueryView';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,6 +11,9 @@ import { type CategoryNode, useCategoryTree } from '@/hooks/editorDirectory/useC
 import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
 import { isInSubtree, matchesCategory } from '@/utils/categoryTree';
+
+import { CategoryNodeTile } from '../CategoryNodeTile';
+import { SheetRow } from '../SheetRow';
 
 /** A sheet is not virtualized, and an import may create hundreds of categories. */
 const MAX_ROW_COUNT = 100;

@@ -1,9 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TimeRangeField } from '../TimeRangeField';
-import { WeekdayPicker } from '../WeekdayPicker';
-
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
@@ -17,6 +14,9 @@ import {
   parseTimeRange,
   type TimeRange,
 } from '@/utils/hoursEntry';
+
+import { TimeRangeField } from '../TimeRangeField';
+import { WeekdayPicker } from '../WeekdayPicker';
 
 const MODES: DayMode[] = ['intervals', 'allDay', 'closed'];
 const MAX_RANGE_COUNT = 10;

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DayHoursSheet } from '../DayHoursSheet';
-
 import { CardGroup } from '@/components/ui/Card';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Field } from '@/components/ui/Field';
@@ -17,6 +15,8 @@ import {
   WEEK_DAYS,
 } from '@/utils/hoursEntry';
 import { formatDayHours } from '@/utils/weeklyHours';
+
+import { DayHoursSheet } from '../DayHoursSheet';
 
 interface Props {
   /** An empty list means that the hours are unknown. */

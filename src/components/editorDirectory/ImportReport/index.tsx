@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ImportSummary } from '../ImportSummary';
-
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { QueryList } from '@/components/states/QueryList';
 import { QueryView } from '@/components/states/QueryView';
@@ -16,6 +14,8 @@ import { Text } from '@/components/ui/Text';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import type { ImportIssue, OrganizationImportDetail, Severity } from '@/services/generated';
 import { radii, spacing } from '@/theme';
+
+import { ImportSummary } from '../ImportSummary';
 
 const SEVERITIES: Severity[] = ['error', 'warning'];
 

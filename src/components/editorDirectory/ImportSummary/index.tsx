@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ImportHeading } from '../ImportHeading';
-import { ImportProgress } from '../ImportProgress';
-
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +9,9 @@ import { getImportStage, isImportActive } from '@/hooks/editorDirectory/useImpor
 import type { OrganizationImportDetail } from '@/services/generated';
 import { type ColorName, spacing } from '@/theme';
 import { formatDecimal } from '@/utils/decimal';
+
+import { ImportHeading } from '../ImportHeading';
+import { ImportProgress } from '../ImportProgress';
 
 const COUNTS = [
   { name: 'createdCount', color: 'success' },

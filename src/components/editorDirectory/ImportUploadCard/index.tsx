@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ImportProgress } from '../ImportProgress';
-
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,6 +10,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { MAX_IMPORT_MEGABYTES, useImportUpload } from '@/hooks/editorDirectory/useImportUpload';
 import { spacing } from '@/theme';
+
+import { ImportProgress } from '../ImportProgress';
 
 export function ImportUploadCard(): ReactNode {
   const { t } = useTranslation();

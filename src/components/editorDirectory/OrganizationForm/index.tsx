@@ -2,12 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { AddressFields } from '../AddressFields';
-import { CategoriesField } from '../CategoriesField';
-import { HoursEditor } from '../HoursEditor';
-import { PhonesField } from '../PhonesField';
-import { TagsField } from '../TagsField';
-
 import { EditorFormPage } from '@/components/editor/EditorFormPage';
 import { ToggleRow } from '@/components/editor/ToggleRow';
 import { Button } from '@/components/ui/Button';
@@ -17,6 +11,12 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { useOrganizationForm } from '@/hooks/editorDirectory/useOrganizationForm';
 import type { EditorOrganization } from '@/services/generated';
+
+import { AddressFields } from '../AddressFields';
+import { CategoriesField } from '../CategoriesField';
+import { HoursEditor } from '../HoursEditor';
+import { PhonesField } from '../PhonesField';
+import { TagsField } from '../TagsField';
 
 export function OrganizationForm({
   organization,

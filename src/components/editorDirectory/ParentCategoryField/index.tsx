@@ -2,9 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { CategorySheet } from '../CategorySheet';
-import { SheetRow } from '../SheetRow';
-
 import { SelectBox } from '@/components/editor/SelectBox';
 import { Field } from '@/components/ui/Field';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,6 +9,9 @@ import type { CategoryValues } from '@/hooks/editorDirectory/useCategoryForm';
 import { useCategoryTree } from '@/hooks/editorDirectory/useCategoryTree';
 import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
+
+import { CategorySheet } from '../CategorySheet';
+import { SheetRow } from '../SheetRow';
 
 interface Props {
   control: Control<CategoryValues>;

@@ -3,8 +3,6 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipCloud } from '../ChipCloud';
-
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
@@ -15,6 +13,8 @@ import {
   type OrganizationValues,
 } from '@/hooks/editorDirectory/useOrganizationForm';
 import { spacing } from '@/theme';
+
+import { ChipCloud } from '../ChipCloud';
 
 function isFilled(phone: string): boolean {
   return phone.trim() !== '';

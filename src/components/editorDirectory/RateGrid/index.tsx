@@ -2,11 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CurrencySegments, RateColumnHeadings } from '../RateGridHeader';
-import { RateList } from '../RateList';
-import { RateSaveBar } from '../RateSaveBar';
-import { RemoveRateSheet } from '../RemoveRateSheet';
-
 import { PinnedFooter } from '@/components/layout/FormPage';
 import { CacheBanner } from '@/components/states/CacheBanner';
 import { StateMessage } from '@/components/states/StateMessage';
@@ -17,6 +12,11 @@ import type { EditorOfficeRate, OfficeCurrency } from '@/services/generated';
 import { spacing } from '@/theme';
 import { getCellKey, getRateKey, RATE_FIELDS } from '@/utils/rateEntry';
 import { containsWords } from '@/utils/textFilter';
+
+import { CurrencySegments, RateColumnHeadings } from '../RateGridHeader';
+import { RateList } from '../RateList';
+import { RateSaveBar } from '../RateSaveBar';
+import { RemoveRateSheet } from '../RemoveRateSheet';
 
 /** Below this height, the keyboard and the whole header would leave no room for a row. */
 const SHORT_WINDOW_HEIGHT = 700;

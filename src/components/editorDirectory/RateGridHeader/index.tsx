@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { RATE_CELL_GAP, useRateCellWidth } from '../RateCell';
-
 import { Row } from '@/components/ui/Row';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +11,8 @@ import { useAppSelector } from '@/store/hooks';
 import { listPendingRates, selectRateDrafts } from '@/store/rateDrafts';
 import { spacing } from '@/theme';
 import { formatPrice, RATE_FIELDS } from '@/utils/rateEntry';
+
+import { RATE_CELL_GAP, useRateCellWidth } from '../RateCell';
 
 const CURRENCIES: OfficeCurrency[] = ['USD', 'EUR', 'RUB'];
 

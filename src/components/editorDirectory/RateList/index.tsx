@@ -2,13 +2,13 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { RateRow } from '../RateRow';
-
 import { useRefreshControl } from '@/components/layout/ScrollPage';
 import type { CellNavigation } from '@/hooks/editorDirectory/useCellNavigation';
 import type { EditorOfficeRate } from '@/services/generated';
 import { sizes, spacing } from '@/theme';
 import { getRateKey } from '@/utils/rateEntry';
+
+import { RateRow } from '../RateRow';
 
 interface Props {
   rates: EditorOfficeRate[];

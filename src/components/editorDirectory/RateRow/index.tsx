@@ -2,9 +2,6 @@ import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RATE_CELL_GAP, RateCell } from '../RateCell';
-import { RateRowActions } from '../RateRowActions';
-
 import { CardRow, type RowPosition } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -29,6 +26,9 @@ import {
   RATE_FIELDS,
   type RateField,
 } from '@/utils/rateEntry';
+
+import { RATE_CELL_GAP, RateCell } from '../RateCell';
+import { RateRowActions } from '../RateRowActions';
 
 interface Props extends RowPosition {
   rate: EditorOfficeRate;

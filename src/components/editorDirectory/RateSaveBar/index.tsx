@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { UnusualRatesSheet } from '../UnusualRatesSheet';
-
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
@@ -21,6 +19,8 @@ import {
   rateDraftWritten,
   selectRateDrafts,
 } from '@/store/rateDrafts';
+
+import { UnusualRatesSheet } from '../UnusualRatesSheet';
 
 interface Props {
   /** The rows of all currencies. */

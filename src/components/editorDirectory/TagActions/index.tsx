@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SheetRow } from '../SheetRow';
-import { TagLabelSheet } from '../TagLabelSheet';
-import { TagMergeSheet } from '../TagMergeSheet';
-
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { useWrite } from '@/hooks/useWrite';
 import { type EditorTag, useDeleteTagMutation } from '@/services/generated';
+
+import { SheetRow } from '../SheetRow';
+import { TagLabelSheet } from '../TagLabelSheet';
+import { TagMergeSheet } from '../TagMergeSheet';
 
 interface Props {
   tag: EditorTag;

@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SheetRow } from '../SheetRow';
-
 import { QueryView } from '@/components/states/QueryView';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { useTagSearch } from '@/hooks/editorDirectory/useTagSearch';
 import { useWrite } from '@/hooks/useWrite';
 import { type EditorTag, useMergeTagMutation } from '@/services/generated';
+
+import { SheetRow } from '../SheetRow';
 
 interface Props {
   tag: EditorTag;

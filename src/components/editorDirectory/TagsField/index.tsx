@@ -3,8 +3,6 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { ChipCloud, RemovableChip } from '../ChipCloud';
-
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
@@ -16,6 +14,8 @@ import {
 } from '@/hooks/editorDirectory/useOrganizationForm';
 import { MAX_TAG_LENGTH } from '@/hooks/editorDirectory/useTagLabelForm';
 import { useTagSearch } from '@/hooks/editorDirectory/useTagSearch';
+
+import { ChipCloud, RemovableChip } from '../ChipCloud';
 
 export function TagsField({ control }: { control: Control<OrganizationValues> }): ReactNode {
   const { t } = useTranslation();

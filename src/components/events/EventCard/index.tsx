@@ -3,9 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EventBadges } from '../EventBadges';
-import { EVENT_CATEGORY_TILES } from '../categories';
-
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Picture } from '@/components/ui/Picture';
@@ -17,6 +14,9 @@ import type { EventSummary } from '@/services/generated';
 import { spacing } from '@/theme';
 import { DAY_MS, type ScheduleEntry } from '@/utils/eventSchedule';
 import { capitalizeText } from '@/utils/text';
+
+import { EventBadges } from '../EventBadges';
+import { EVENT_CATEGORY_TILES } from '../categories';
 
 const COVER_HEIGHT = 140;
 const TILE_SIZE = 48;

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { EventFacts } from '../EventFacts';
-
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { MarkdownBody } from '@/components/ui/MarkdownBody';
@@ -18,6 +16,8 @@ import { useNow } from '@/hooks/useNow';
 import type { EventDetail } from '@/services/generated';
 import { spacing } from '@/theme';
 import { hasEventEnded } from '@/utils/eventSchedule';
+
+import { EventFacts } from '../EventFacts';
 
 interface Props {
   event: EventDetail;

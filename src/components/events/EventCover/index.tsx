@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EVENT_CATEGORY_TILES } from '../categories';
-
 import { Icon } from '@/components/ui/Icon';
 import { Picture } from '@/components/ui/Picture';
 import { useTheme } from '@/hooks/useTheme';
 import type { EventSummary } from '@/services/generated';
+
+import { EVENT_CATEGORY_TILES } from '../categories';
 
 /** The event's picture, or its category's icon when it has none. */
 export function EventCover({ event }: { event: EventSummary }): ReactNode {

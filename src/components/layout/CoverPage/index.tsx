@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomPadding, useRefreshControl } from '../ScrollPage';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +10,7 @@ import { useStyles, useTheme } from '@/hooks/useTheme';
 import { radii, sizes, spacing, type Theme } from '@/theme';
 import { goBack } from '@/utils/navigation';
 
+import { useBottomPadding, useRefreshControl } from '../ScrollPage';
 
 interface Props extends PropsWithChildren {
   /** Fills the top of the screen, under the status bar. */

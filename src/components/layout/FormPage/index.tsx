@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomPadding } from '../ScrollPage';
-
 import { useStyles } from '@/hooks/useTheme';
 import { spacing, type Theme } from '@/theme';
+
+import { useBottomPadding } from '../ScrollPage';
 
 /** A bar at the bottom of the screen that rises with the keyboard. */
 export function PinnedFooter({

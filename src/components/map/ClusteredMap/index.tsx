@@ -10,10 +10,6 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { LocateButton } from '../LocateButton';
-import { MapPin } from '../MapPin';
-import { MapToggle } from '../MapToggle';
-
 import { useBottomInset } from '@/components/layout/ScrollPage';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { useDevice } from '@/device';
@@ -33,6 +29,10 @@ import {
   type Region,
   REGION_WIDTHS,
 } from '@/utils/region';
+
+import { LocateButton } from '../LocateButton';
+import { MapPin } from '../MapPin';
+import { MapToggle } from '../MapToggle';
 
 /** Markers just outside the viewport are mounted too, so that a short pan reveals them at once. */
 const OVERSCAN_SCALE = 1.4;

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MapPin, type MapPinProps } from '../MapPin';
-
 import { useDevice } from '@/device';
 import { useTheme } from '@/hooks/useTheme';
 import { radii } from '@/theme';
 import { type Coordinates, createRegion, REGION_WIDTHS } from '@/utils/region';
+
+import { MapPin, type MapPinProps } from '../MapPin';
 
 interface Props extends Pick<MapPinProps, 'icon' | 'hue'> {
   position: Coordinates;

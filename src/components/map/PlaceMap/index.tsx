@@ -2,10 +2,6 @@ import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LocateButton } from '../LocateButton';
-import { MapPin } from '../MapPin';
-import { RouteSheet } from '../RouteSheet';
-
 import { useBottomPadding } from '@/components/layout/ScrollPage';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
@@ -18,6 +14,10 @@ import { useStyles, useTheme } from '@/hooks/useTheme';
 import { useUserPosition } from '@/hooks/useUserPosition';
 import { spacing, type Theme } from '@/theme';
 import { type Coordinates, createRegion, REGION_WIDTHS } from '@/utils/region';
+
+import { LocateButton } from '../LocateButton';
+import { MapPin } from '../MapPin';
+import { RouteSheet } from '../RouteSheet';
 
 interface Props {
   position: Coordinates;

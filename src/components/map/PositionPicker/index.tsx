@@ -4,9 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LocateButton } from '../LocateButton';
-import { MapPin } from '../MapPin';
-
 import { ToastHost } from '@/components/layout/ToastHost';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,6 +16,9 @@ import { selectCity } from '@/store/city';
 import { useAppSelector } from '@/store/hooks';
 import { spacing, type Theme } from '@/theme';
 import { type Coordinates, createRegion, REGION_WIDTHS } from '@/utils/region';
+
+import { LocateButton } from '../LocateButton';
+import { MapPin } from '../MapPin';
 
 interface Props {
   /** Without it the map shows the city, and the first press places the pin. */

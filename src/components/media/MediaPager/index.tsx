@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
 
-import { ViewerPage } from '../ViewerPage';
-
 import type { ListState } from '@/hooks/usePagedQuery';
 import type { OwnMedia, PublicMedia } from '@/services/generated';
 import type { Size } from '@/utils/zoom';
+
+import { ViewerPage } from '../ViewerPage';
 
 interface Props {
   query: ListState<PublicMedia | OwnMedia>;

@@ -2,13 +2,13 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MediaThumbnail, type MediaThumbnailProps } from '../MediaThumbnail';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/theme';
+
+import { MediaThumbnail, type MediaThumbnailProps } from '../MediaThumbnail';
 
 export const ROW_THUMBNAIL_SIZE = 72;
 

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MediaThumbnail } from '../MediaThumbnail';
-
 import { SkeletonBlock } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
 import type { PublicMedia } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import { MediaThumbnail } from '../MediaThumbnail';
 
 export const GRID_COLUMN_COUNT = 3;
 const TILE_MARGIN = 1;

@@ -1,12 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteMediaSheet } from '../DeleteMediaSheet';
-import { ROW_THUMBNAIL_SIZE } from '../MediaRow';
-import { OwnMediaRow } from '../OwnMediaRow';
-import { QueuedUploadRow } from '../QueuedUploadRow';
-import { UPLOAD_BUTTON_SPACE, UploadButton, useOpenUpload } from '../UploadButton';
-
 import { QueryList } from '@/components/states/QueryList';
 import { CardRow } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
@@ -14,6 +8,12 @@ import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useOwnMedia } from '@/hooks/useOwnMedia';
 import type { OwnMedia } from '@/services/generated';
 import { isQueuedUpload, type QueuedUpload } from '@/store/uploadQueue';
+
+import { DeleteMediaSheet } from '../DeleteMediaSheet';
+import { ROW_THUMBNAIL_SIZE } from '../MediaRow';
+import { OwnMediaRow } from '../OwnMediaRow';
+import { QueuedUploadRow } from '../QueuedUploadRow';
+import { UPLOAD_BUTTON_SPACE, UploadButton, useOpenUpload } from '../UploadButton';
 
 export function OwnMediaList(): ReactNode {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MediaRow } from '../MediaRow';
-import { MediaStatusBadge } from '../MediaStatusBadge';
-
 import { Text } from '@/components/ui/Text';
 import type { OwnMedia } from '@/services/generated';
+
+import { MediaRow } from '../MediaRow';
+import { MediaStatusBadge } from '../MediaStatusBadge';
 
 export function OwnMediaRow({
   item,

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MediaRow } from '../MediaRow';
-
 import { Badge } from '@/components/ui/Badge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +15,8 @@ import {
   uploadRetried,
 } from '@/store/uploadQueue';
 import { FILE_MISSING_ERROR } from '@/store/uploadQueueThunks';
+
+import { MediaRow } from '../MediaRow';
 
 interface Props {
   upload: QueuedUpload;

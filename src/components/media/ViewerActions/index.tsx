@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteMediaSheet } from '../DeleteMediaSheet';
-
 import { ContentActionsSheet } from '@/components/moderation/ContentActionsSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { type PublicMedia, useReportMediaMutation } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
+
+import { DeleteMediaSheet } from '../DeleteMediaSheet';
 
 interface Props {
   item: Pick<PublicMedia, 'id' | 'userId' | 'authorName'>;

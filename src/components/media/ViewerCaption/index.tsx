@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MediaStatusBadge } from '../MediaStatusBadge';
-
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
 import { useStyles } from '@/hooks/useTheme';
 import type { OwnMedia, PublicMedia } from '@/services/generated';
 import { spacing, type Theme } from '@/theme';
+
+import { MediaStatusBadge } from '../MediaStatusBadge';
 
 export function ViewerCaption({ item }: { item: PublicMedia | OwnMedia }): ReactNode {
   const { t } = useTranslation();

@@ -4,9 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ViewerCaption } from '../ViewerCaption';
-import { ZoomableView } from '../ZoomableView';
-
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useDevice } from '@/device';
@@ -14,6 +11,9 @@ import { useStyles } from '@/hooks/useTheme';
 import type { OwnMedia, PublicMedia } from '@/services/generated';
 import { radii, sizes, spacing, type Theme } from '@/theme';
 import type { Size } from '@/utils/zoom';
+
+import { ViewerCaption } from '../ViewerCaption';
+import { ZoomableView } from '../ZoomableView';
 
 interface Props {
   item: PublicMedia | OwnMedia;

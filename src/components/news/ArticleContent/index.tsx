@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NewsMeta } from '../NewsMeta';
-
 import { MarkdownBody } from '@/components/ui/MarkdownBody';
 import { Text } from '@/components/ui/Text';
 import type { NewsArticle } from '@/services/generated';
 
+import { NewsMeta } from '../NewsMeta';
 
 export function ArticleContent({ article }: { article: NewsArticle }): ReactNode {
   const { t } = useTranslation();

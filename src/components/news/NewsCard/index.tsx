@@ -2,8 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NewsMeta } from '../NewsMeta';
-
 import { Card } from '@/components/ui/Card';
 import { Picture } from '@/components/ui/Picture';
 import { SkeletonBlock, SkeletonLines, SkeletonRows } from '@/components/ui/Skeleton';
@@ -12,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { NewsSummary } from '@/services/generated';
 import { radii, spacing } from '@/theme';
 
+import { NewsMeta } from '../NewsMeta';
 
 const LEAD_COVER_HEIGHT = 190;
 const THUMBNAIL_SIZE = 84;

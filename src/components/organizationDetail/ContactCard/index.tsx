@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DetailRow } from '../DetailRow';
-import { OpeningHours } from '../OpeningHours';
-
 import { CardGroup } from '@/components/ui/Card';
 import { useDevice } from '@/device';
 import { useLinks } from '@/hooks/useLinks';
 import type { OrganizationDetail } from '@/services/generated';
 import { formatPhone, formatWebsite } from '@/utils/contacts';
 import { showSuccessToast } from '@/utils/toast';
+
+import { DetailRow } from '../DetailRow';
+import { OpeningHours } from '../OpeningHours';
 
 export function ContactCard({ organization }: { organization: OrganizationDetail }): ReactNode {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DetailRow } from '../DetailRow';
-
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
 import type { OpeningInterval } from '@/services/generated';
 import { spacing } from '@/theme';
 import { formatDayHours, formatWeeklyHours } from '@/utils/weeklyHours';
+
+import { DetailRow } from '../DetailRow';
 
 /** A word joiner after each dash keeps a line from breaking inside "14:00–18:00". */
 function joinRanges(text: string): string {

@@ -1,8 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionTile } from '../ActionTile';
-
 import { RouteSheet } from '@/components/map/RouteSheet';
 import { useReviewActions } from '@/components/reviews/ReviewSheets';
 import { OptionSheet } from '@/components/ui/OptionSheet';
@@ -12,6 +10,8 @@ import { useLinks } from '@/hooks/useLinks';
 import { useRouteLauncher } from '@/hooks/useRouteLauncher';
 import type { OrganizationDetail } from '@/services/generated';
 import { formatPhone } from '@/utils/contacts';
+
+import { ActionTile } from '../ActionTile';
 
 interface Props {
   organization: OrganizationDetail;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { ContactCard } from '../ContactCard';
-import { OrganizationActions } from '../OrganizationActions';
-import { OrganizationHeading } from '../OrganizationHeading';
-
 import { OrganizationRates } from '@/components/rates/OrganizationRates';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Row';
 import { SkeletonBlock, SkeletonLines, SkeletonRows } from '@/components/ui/Skeleton';
 import type { OrganizationDetail } from '@/services/generated';
 import { radii } from '@/theme';
+
+import { ContactCard } from '../ContactCard';
+import { OrganizationActions } from '../OrganizationActions';
+import { OrganizationHeading } from '../OrganizationHeading';
 
 interface Props {
   organization: OrganizationDetail;

@@ -1,7 +1,7 @@
-import { describeOpenStatus } from './describeOpenStatus';
-
 import { createTranslator } from '@/locales';
 import { createCityTime } from '@/utils/cityTime';
+
+import { describeOpenStatus } from './describeOpenStatus';
 
 const { t } = createTranslator('ru');
 // Monday, 20:00 in the city.

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { describeOpenStatus } from './describeOpenStatus';
-
 import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
 import type { OpenStatus } from '@/services/generated';
+
+import { describeOpenStatus } from './describeOpenStatus';
 
 interface Props {
   status: OpenStatus;

@@ -5,10 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
-import { CategoryTile } from '../CategoryTile';
-import { OpenStatusText } from '../OpenStatusText';
-import { RatingText } from '../RatingText';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +14,10 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { getLocalName } from '@/locales';
 import type { OrganizationSummary, Pin } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import { CategoryTile } from '../CategoryTile';
+import { OpenStatusText } from '../OpenStatusText';
+import { RatingText } from '../RatingText';
 
 interface Props {
   /** A pin is enough for the name, the distance and the open status. */

@@ -2,14 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountField } from '../AmountField';
-
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import type { OfficialRateItem } from '@/services/generated';
 import { sizes } from '@/theme';
 import { parseDecimalInput } from '@/utils/decimal';
 import { convertFromTenge, convertToTenge, CURRENCY_SIGNS, formatAmount } from '@/utils/money';
+
+import { AmountField } from '../AmountField';
 
 const ICON_SIZE = 16;
 

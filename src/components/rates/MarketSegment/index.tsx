@@ -1,10 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QuoteCard } from '../QuoteCard';
-import { QuoteCredit } from '../QuoteCredit';
-import { RatesHeader, RatesHeaderCaption, showSegment } from '../RatesHeader';
-
 import { ScrollPage } from '@/components/layout/ScrollPage';
 import { QueryView } from '@/components/states/QueryView';
 import { StateMessage } from '@/components/states/StateMessage';
@@ -14,6 +10,10 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
 import { api, type Quote } from '@/services/generated';
 import { BASE_CURRENCIES } from '@/services/quotes';
+
+import { QuoteCard } from '../QuoteCard';
+import { QuoteCredit } from '../QuoteCredit';
+import { RatesHeader, RatesHeaderCaption, showSegment } from '../RatesHeader';
 
 /** A quote that is this much older than the newest one shows its own time. */
 const MAX_QUOTE_LAG_MS = 60 * 60 * 1000;

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AmountField } from '../AmountField';
-
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -15,6 +13,8 @@ import {
 } from '@/store/rateSelection';
 import { spacing } from '@/theme';
 import { computeTotal, CURRENCY_SIGNS, formatTenge } from '@/utils/money';
+
+import { AmountField } from '../AmountField';
 
 /** The remembered amount, with its total at `bestRate`. */
 export function OfficeCalculator({ bestRate }: { bestRate: string | undefined }): ReactNode {

@@ -2,8 +2,6 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { OfficeRow } from '../OfficeRow';
-
 import { ClusteredMap } from '@/components/map/ClusteredMap';
 import { MapCard } from '@/components/map/MapCard';
 import { MapPin } from '@/components/map/MapPin';
@@ -17,6 +15,8 @@ import { spacing } from '@/theme';
 import { formatRate } from '@/utils/money';
 import { resolveOpenState } from '@/utils/openStatus';
 import { REGION_WIDTHS } from '@/utils/region';
+
+import { OfficeRow } from '../OfficeRow';
 
 const RATE_PIN_WIDTH = 64;
 

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RateCells } from '../RateCells';
-
 import { OpenStatusText } from '@/components/organizations/OpenStatusText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
@@ -26,6 +24,8 @@ import {
   formatTenge,
   getTrend,
 } from '@/utils/money';
+
+import { RateCells } from '../RateCells';
 
 /** On a narrower window, the name and the address take the full width above the rates. */
 const MIN_WIDTH_WITH_INLINE_NAME = 360;

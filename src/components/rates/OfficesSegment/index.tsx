@@ -3,12 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OfficeCalculator } from '../OfficeCalculator';
-import { OfficeRow } from '../OfficeRow';
-import { RateColumnTitles } from '../RateCells';
-import { RateSelector } from '../RateSelector';
-import { RatesHeader, showSegment } from '../RatesHeader';
-
 import { OpenNowChip } from '@/components/organizations/OpenNowChip';
 import { QueryList } from '@/components/states/QueryList';
 import { CardRow } from '@/components/ui/Card';
@@ -19,6 +13,12 @@ import { useUserPosition } from '@/hooks/useUserPosition';
 import { useAppSelector } from '@/store/hooks';
 import { selectCurrency } from '@/store/rateSelection';
 import { spacing } from '@/theme';
+
+import { OfficeCalculator } from '../OfficeCalculator';
+import { OfficeRow } from '../OfficeRow';
+import { RateColumnTitles } from '../RateCells';
+import { RateSelector } from '../RateSelector';
+import { RatesHeader, showSegment } from '../RatesHeader';
 
 export function OfficesSegment(): ReactNode {
   const { t } = useTranslation();

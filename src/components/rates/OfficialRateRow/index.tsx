@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TREND_COLORS } from '../TrendLine';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -11,6 +9,8 @@ import { getLocalName } from '@/locales';
 import type { OfficialRateItem } from '@/services/generated';
 import { radii, sizes, spacing, type Theme } from '@/theme';
 import { appendCurrencySign, formatRate, formatSigned, getTrend } from '@/utils/money';
+
+import { TREND_COLORS } from '../TrendLine';
 
 interface Props {
   rate: OfficialRateItem;

@@ -1,10 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurrencyConverter } from '../CurrencyConverter';
-import { OfficialRateRow } from '../OfficialRateRow';
-import { RatesHeader, RatesHeaderCaption } from '../RatesHeader';
-
 import { QueryList } from '@/components/states/QueryList';
 import { CardRow } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/SearchField';
@@ -13,6 +9,10 @@ import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useCityTime } from '@/hooks/useCityTime';
 import { api, type OfficialRateItem } from '@/services/generated';
 import { containsWords } from '@/utils/textFilter';
+
+import { CurrencyConverter } from '../CurrencyConverter';
+import { OfficialRateRow } from '../OfficialRateRow';
+import { RatesHeader, RatesHeaderCaption } from '../RatesHeader';
 
 function matchesSearch({ currency, nameRu, nameKk }: OfficialRateItem, search: string): boolean {
   return containsWords(`${currency} ${nameRu} ${nameKk}`, search);

@@ -2,8 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RateCells, RateColumnTitles } from '../RateCells';
-
 import { SectionPlaceholder } from '@/components/states/SectionPlaceholder';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
@@ -16,6 +14,8 @@ import { useCityTime } from '@/hooks/useCityTime';
 import { api } from '@/services/generated';
 import { isRateStale } from '@/services/officeRates';
 import { spacing } from '@/theme';
+
+import { RateCells, RateColumnTitles } from '../RateCells';
 
 /** The rates of one exchange office. A rate too old for the ranking stays here with its date. */
 export function OrganizationRates({ organizationId }: { organizationId: string }): ReactNode {

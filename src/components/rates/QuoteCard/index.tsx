@@ -4,10 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { ChangeBadge } from '../ChangeBadge';
-import { InstrumentTile } from '../InstrumentTile';
-import { TrendLine } from '../TrendLine';
-
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useCityTime } from '@/hooks/useCityTime';
@@ -17,6 +13,10 @@ import { formatQuotePrice } from '@/services/quotes';
 import { radii, spacing, type Theme } from '@/theme';
 import { scaleToFrame } from '@/utils/chart';
 import { getSeriesTrend } from '@/utils/money';
+
+import { ChangeBadge } from '../ChangeBadge';
+import { InstrumentTile } from '../InstrumentTile';
+import { TrendLine } from '../TrendLine';
 
 const SPARKLINE_FRAME = { width: 64, height: 36, inset: 2 };
 /** On a narrower window, the tile gives its space to the name and the price. */

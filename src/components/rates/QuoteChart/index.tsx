@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { TREND_COLORS, TrendLine } from '../TrendLine';
-
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
@@ -15,6 +13,8 @@ import { formatQuotePrice } from '@/services/quotes';
 import { radii, spacing, type Theme } from '@/theme';
 import { findNearestIndex, type Point, scaleToFrame } from '@/utils/chart';
 import { formatChangePct, getTrend, type Trend } from '@/utils/money';
+
+import { TREND_COLORS, TrendLine } from '../TrendLine';
 
 const PLOT_HEIGHT = 190;
 const PLOT_INSET = 7;

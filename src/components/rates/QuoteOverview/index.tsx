@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChangeBadge } from '../ChangeBadge';
-import { QUOTE_CHART_HEIGHT, QuoteChart } from '../QuoteChart';
-
 import { QueryPlaceholder } from '@/components/states/QueryView';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -17,6 +14,9 @@ import { useCityTime } from '@/hooks/useCityTime';
 import type { HistoryRange, Quote } from '@/services/generated';
 import { BASE_CURRENCIES, formatQuotePrice, formatQuoteValue } from '@/services/quotes';
 import { radii, spacing } from '@/theme';
+
+import { ChangeBadge } from '../ChangeBadge';
+import { QUOTE_CHART_HEIGHT, QuoteChart } from '../QuoteChart';
 
 const RANGES: HistoryRange[] = ['1d', '7d', '30d'];
 

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReviewBody, ReviewMeta } from '../ReviewBody';
-import { useReviewActions } from '../ReviewSheets';
-
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { OwnReview } from '@/services/generated';
 import { sizes, spacing } from '@/theme';
+
+import { ReviewBody, ReviewMeta } from '../ReviewBody';
+import { useReviewActions } from '../ReviewSheets';
 
 /** A review in the user's own list; it opens its organization. */
 export function OwnReviewRow({ review }: { review: OwnReview }): ReactNode {

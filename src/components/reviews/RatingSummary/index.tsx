@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useReviewActions } from '../ReviewSheets';
-import { STAR_VALUES } from '../Stars';
-
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +11,9 @@ import { useOwnReview } from '@/hooks/reviews/useOwnReview';
 import { useStyles } from '@/hooks/useTheme';
 import type { OrganizationDetail } from '@/services/generated';
 import { radii, spacing, type Theme } from '@/theme';
+
+import { useReviewActions } from '../ReviewSheets';
+import { STAR_VALUES } from '../Stars';
 
 const STARS_DESCENDING = [...STAR_VALUES].reverse();
 

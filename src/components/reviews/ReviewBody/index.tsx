@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Stars } from '../Stars';
-
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useCityTime } from '@/hooks/useCityTime';
 import type { ReviewItem } from '@/services/generated';
+
+import { Stars } from '../Stars';
 
 export function ReviewMeta({ review }: { review: ReviewItem }): ReactNode {
   const { formatDate } = useCityTime();

@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StarInput } from '../StarInput';
-
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { TextField } from '@/components/ui/TextField';
 import { MAX_REVIEW_LENGTH, useReviewForm } from '@/hooks/reviews/useReviewForm';
 import type { ReviewItem } from '@/services/generated';
 import { spacing } from '@/theme';
+
+import { StarInput } from '../StarInput';
 
 interface Props {
   organizationId: string;

@@ -2,9 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ReviewBody, ReviewMeta } from '../ReviewBody';
-import { useReviewActions } from '../ReviewSheets';
-
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -13,6 +10,9 @@ import type { ReviewItem } from '@/services/generated';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 import { spacing } from '@/theme';
+
+import { ReviewBody, ReviewMeta } from '../ReviewBody';
+import { useReviewActions } from '../ReviewSheets';
 
 interface Props {
   review: ReviewItem;

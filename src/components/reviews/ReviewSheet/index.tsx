@@ -2,8 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ReviewForm } from '../ReviewForm';
-
 import { QueryPlaceholder } from '@/components/states/QueryView';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,6 +13,8 @@ import { useDeleteReviewMutation } from '@/services/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { reviewDraftRemoved } from '@/store/reviewDrafts';
 import { radii } from '@/theme';
+
+import { ReviewForm } from '../ReviewForm';
 
 interface Props {
   organization: { id: string; name: string };

@@ -7,8 +7,6 @@ import {
   useState,
 } from 'react';
 
-import { ReviewSheet } from '../ReviewSheet';
-
 import {
   ContentActionsSheet,
   type ReportableContent,
@@ -16,6 +14,8 @@ import {
 import { useAccountState } from '@/hooks/useAccountState';
 import { useSignIn } from '@/hooks/useSignIn';
 import { type ReviewItem, useReportReviewMutation } from '@/services/generated';
+
+import { ReviewSheet } from '../ReviewSheet';
 
 interface ReviewedOrganization {
   id: string;

@@ -2,9 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RatingSummary } from '../RatingSummary';
-import { ReviewRow } from '../ReviewRow';
-
 import { SectionPlaceholder } from '@/components/states/SectionPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { CardGroup } from '@/components/ui/Card';
@@ -12,6 +9,9 @@ import { SectionTitle } from '@/components/ui/SectionTitle';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import type { ListState } from '@/hooks/usePagedQuery';
 import type { OrganizationDetail, ReviewItem } from '@/services/generated';
+
+import { RatingSummary } from '../RatingSummary';
+import { ReviewRow } from '../ReviewRow';
 
 const PREVIEW_COUNT = 5;
 

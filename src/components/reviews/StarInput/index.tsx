@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { STAR_VALUES } from '../Stars';
-
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDevice } from '@/device';
 import { spacing } from '@/theme';
+
+import { STAR_VALUES } from '../Stars';
 
 interface Props {
   /** Zero until the user chooses. */

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StateMessage } from '../StateMessage';
-
 import type { ApiError } from '@/api';
 import type { IconName } from '@/components/ui/Icon';
 import { useErrorText } from '@/hooks/useErrorText';
 
+import { StateMessage } from '../StateMessage';
 
 const ICONS: Partial<Record<ApiError['status'], IconName>> = {
   network: 'cloud-offline-outline',

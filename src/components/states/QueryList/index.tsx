@@ -4,16 +4,16 @@ import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'reac
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { CacheBanner } from '../CacheBanner';
-import { QueryPlaceholder } from '../QueryView';
-import { StateMessage, type StateMessageProps } from '../StateMessage';
-
 import { ScrollPage, useBottomPadding, useRefreshControl } from '@/components/layout/ScrollPage';
 import { Button } from '@/components/ui/Button';
 import type { RowPosition } from '@/components/ui/Card';
 import type { ListState } from '@/hooks/usePagedQuery';
 import { useStyles, useTheme } from '@/hooks/useTheme';
 import { spacing, type Theme } from '@/theme';
+
+import { CacheBanner } from '../CacheBanner';
+import { QueryPlaceholder } from '../QueryView';
+import { StateMessage, type StateMessageProps } from '../StateMessage';
 
 interface Props<Item> extends Pick<
   FlashListProps<Item>,

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { CacheBanner } from '../CacheBanner';
-import { ErrorMessage } from '../ErrorMessage';
-
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import type { QueryState } from '@/hooks/useCachedQuery';
 
+import { CacheBanner } from '../CacheBanner';
+import { ErrorMessage } from '../ErrorMessage';
 
 interface PlaceholderProps {
   query: QueryState<unknown>;

@@ -1,12 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StateMessage } from '../StateMessage';
-
 import { useSignIn } from '@/hooks/useSignIn';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 
+import { StateMessage } from '../StateMessage';
 
 /** Offers a guest the sign-in in place of `children`, for a private screen opened by a link. */
 export function SignedInOnly({ children }: PropsWithChildren): ReactNode {

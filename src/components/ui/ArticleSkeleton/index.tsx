@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { SkeletonBlock, SkeletonLines } from '../Skeleton';
-
 import { radii } from '@/theme';
 
+import { SkeletonBlock, SkeletonLines } from '../Skeleton';
 
 export function ArticleSkeleton(): ReactNode {
   return (

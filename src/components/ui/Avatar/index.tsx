@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, radii } from '@/theme';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
 
 const VARIANTS = {
   row: { size: 40, background: 'primaryContainer', content: 'primary' },

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, radii, spacing } from '@/theme';
 
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
 
 const TONES = {
   neutral: { background: 'surfaceMuted', content: 'textSecondary' },

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import { type ColorName, radii, sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-import { useTheme } from '@/hooks/useTheme';
-import { type ColorName, radii, sizes, spacing } from '@/theme';
 
 const VARIANTS = {
   primary: { background: 'primary', content: 'onPrimary' },

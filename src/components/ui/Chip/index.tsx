@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../Icon';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-
 import { useDevice } from '@/device';
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, radii, sizes, spacing } from '@/theme';
+
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 type ChipColors = Record<'background' | 'border' | 'content', ColorName>;
 

@@ -2,13 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../Button';
-import { Sheet, type SheetProps } from '../Sheet';
-import { Text } from '../Text';
-
 import { useAppStore } from '@/store/hooks';
 import { selectIsSessionExpired } from '@/store/session';
 import { spacing } from '@/theme';
+
+import { Button } from '../Button';
+import { Sheet, type SheetProps } from '../Sheet';
+import { Text } from '../Text';
 
 interface Props extends SheetProps {
   title: string;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '../Icon';
-import { Touchable } from '../Touchable';
-
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, floatingShadow, radii, sizes } from '@/theme';
+
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
 
 const VARIANTS = {
   plain: { background: null, content: 'text' },

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../Icon';
-
 import { useTheme } from '@/hooks/useTheme';
 import type { Hue } from '@/theme';
 
+import { Icon, type IconName } from '../Icon';
 
 interface Props {
   icon: IconName;

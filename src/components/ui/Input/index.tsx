@@ -2,10 +2,10 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ComponentType, type ReactNode, type Ref, use, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { InsideSheetContext } from '../Sheet';
-
 import { useTheme } from '@/hooks/useTheme';
 import { inputTypography } from '@/theme/typography';
+
+import { InsideSheetContext } from '../Sheet';
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 

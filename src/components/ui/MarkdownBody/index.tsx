@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Markdown, { type RenderRules } from 'react-native-markdown-display';
 
-import { Picture } from '../Picture';
-
 import { useLinks } from '@/hooks/useLinks';
 import { useStyles } from '@/hooks/useTheme';
 import { radii, spacing, type Theme, typography } from '@/theme';
 import { fontFamilies } from '@/theme/typography';
 
+import { Picture } from '../Picture';
 
 const parser = new MarkdownIt({ html: false, linkify: true, breaks: true });
 

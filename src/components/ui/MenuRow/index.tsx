@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-import { sizes, spacing } from '@/theme';
 
 interface Props {
   label: string;

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTheme } from '@/hooks/useTheme';
+import { radii, spacing } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-import { useTheme } from '@/hooks/useTheme';
-import { radii, spacing } from '@/theme';
 
 interface Props {
   text: string;

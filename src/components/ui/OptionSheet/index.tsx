@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDevice } from '@/device';
+import { sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from '../Icon';
 import { Sheet, type SheetProps } from '../Sheet';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-
-import { useDevice } from '@/device';
-import { sizes, spacing } from '@/theme';
 
 export interface SheetOption<Value> {
   value: Value;

@@ -2,10 +2,10 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Icon } from '../Icon';
-
 import { useStyles } from '@/hooks/useTheme';
 import type { Theme } from '@/theme';
+
+import { Icon } from '../Icon';
 
 interface Props extends Pick<ImageProps, 'alt' | 'contentFit'> {
   url: string | null | undefined;

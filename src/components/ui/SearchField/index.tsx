@@ -9,13 +9,12 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { useStyles } from '@/hooks/useTheme';
+import { radii, sizes, spacing, type Theme } from '@/theme';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Input } from '../Input';
-
-import { useStyles } from '@/hooks/useTheme';
-import { radii, sizes, spacing, type Theme } from '@/theme';
 
 const MAX_QUERY_LENGTH = 200;
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Text } from '../Text';
-
 import { spacing } from '@/theme';
 
+import { Text } from '../Text';
 
 export function SectionTitle({ children }: { children: string }): ReactNode {
   return (

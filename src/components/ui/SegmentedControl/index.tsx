@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-
 import { useDevice } from '@/device';
 import { useTheme } from '@/hooks/useTheme';
 import { type ColorName, radii, sizes, spacing } from '@/theme';
 
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 
 const PALETTES = {
   page: { track: 'surfaceMuted', thumb: 'selection', idle: 'textSecondary', selected: 'text' },

@@ -11,10 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '../Text';
-
 import { useStyles } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme';
+
+import { Text } from '../Text';
 
 export const InsideSheetContext = createContext(false);
 

@@ -8,12 +8,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { CardGroup } from '../Card';
-import { Row } from '../Row';
-
 import { useTheme } from '@/hooks/useTheme';
 import { radii, spacing } from '@/theme';
 
+import { CardGroup } from '../Card';
+import { Row } from '../Row';
 
 /** Pulses its children and announces that the screen is loading. */
 export function Skeleton({ children }: PropsWithChildren): ReactNode {

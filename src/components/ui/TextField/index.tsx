@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStyles } from '@/hooks/useTheme';
+import { radii, sizes, spacing, type Theme } from '@/theme';
 
 import { Field, type FieldProps } from '../Field';
 import { Input, type InputProps } from '../Input';
 import { Text } from '../Text';
-
-import { useStyles } from '@/hooks/useTheme';
-import { radii, sizes, spacing, type Theme } from '@/theme';
 
 export interface TextFieldProps extends FieldProps, InputProps {
   /** Shows "43 / 1000". Longer text stays in the field, so a paste loses nothing. */

@@ -76,7 +76,7 @@ async def find_correction(connection: AsyncConnection, text: str, mode: SearchMo
 async def count_matches(
     connection: AsyncConnection, texts: Sequence[str], mode: SearchMode
 ) -> dict[str, int]:
-    """Return the number of matches, up to `MAX_MATCH_COUNT`, of each of `texts` that has any."""
+    """Return the number of matches, up to `MAX_MATCH_COUNT`, of each matching one of `texts`."""
     unique_texts = list(dict.fromkeys(texts))
     if not unique_texts:
         return {}
