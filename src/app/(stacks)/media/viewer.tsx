@@ -40,7 +40,11 @@ export default function MediaViewerScreen(): ReactNode {
       {item ? (
         <MediaPager query={query} index={index} onSwipe={selectItem} />
       ) : (
-        <ActivityIndicator size="large" color={colors.onMedia} aria-label={t('common.loading')} />
+        <ActivityIndicator
+          size="large"
+          color={colors.onMedia}
+          accessibilityLabel={t('common.loading')}
+        />
       )}
       <Row style={[styles.bar, { top }]}>
         <IconButton icon="close" variant="media" label={t('common.close')} onPress={goBack} />

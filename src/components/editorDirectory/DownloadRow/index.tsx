@@ -35,7 +35,9 @@ export function DownloadRow({ kind }: { kind: DownloadKind }): ReactNode {
         label={label}
         description={t(`editorDirectory.imports.${kind}Hint`)}
         value={
-          isLoading && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+          isLoading && (
+            <ActivityIndicator color={colors.primary} accessibilityLabel={t('common.loading')} />
+          )
         }
         onPress={() => setIsChoosing(!isLoading)}
       />

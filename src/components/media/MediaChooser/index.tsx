@@ -52,7 +52,7 @@ export function MediaChooser({ picker }: { picker: MediaPickerState }): ReactNod
             <ActivityIndicator
               size="large"
               color={colors.primary}
-              aria-label={t('common.loading')}
+              accessibilityLabel={t('common.loading')}
             />
           ) : (
             <IconTile icon="cloud-upload-outline" size={56} />
