@@ -10,13 +10,13 @@ from qalada.models.base import Base, PrimaryKey, VersionColumn
 from qalada.models.category import CategoryIcon
 
 IS_LISTED = text("NOT is_archived")
+IS_TOP_RATED = text("rating >= 5")
+# Every search scans the pending list, so it is kept far below the default of 4096 kB.
+GIN_PARAMETERS = {"gin_pending_list_limit": "256"}
 
 
 def create_gin_index(column: str) -> Index:
-    # Every search scans the pending list, so it is kept far below the default of 4096 kB.
-    return Index(
-        None, column, postgresql_using="gin", postgresql_with={"gin_pending_list_limit": "256"}
-    )
+    return Index(None, column, postgresql_using="gin", postgresql_with=GIN_PARAMETERS)
 
 
 class Organization(Base):
@@ -40,6 +40,15 @@ class Organization(Base):
         create_gin_index("search_vector"),
         create_gin_index("category_path_ids"),
         create_gin_index("tags"),
+        Index(
+            "organizations_top_rated_idx",
+            "search_vector",
+            "category_path_ids",
+            "tags",
+            postgresql_using="gin",
+            postgresql_with=GIN_PARAMETERS,
+            postgresql_where=IS_TOP_RATED,
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -68,7 +68,8 @@ async def test_pages_list_every_match_in_order(matches, guest, params, get_sort_
         str(record.id) for _, record in sorted(matches, key=lambda match: get_sort_key(*match))
     ]
 
-    for limit in (3, 24):
+    # The first page is filled by the walk, by the top-rated matches, and by all matches.
+    for limit in (3, 12, 24):
         items = await get_all_items(guest, "/organizations", limit=limit, **params)
 
         assert [item["id"] for item in items] == expected_ids

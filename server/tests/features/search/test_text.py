@@ -2,7 +2,7 @@ import pytest
 
 from qalada.features.organizations.indexing import OrganizationRecord
 from qalada.features.organizations.storage import write_organizations
-from qalada.features.search.branches import MAX_WALKED_ROW_COUNT
+from qalada.features.search.branches import MAX_POSITION_WALK_ROW_COUNT
 from tests.support.organizations import (
     build_daily_hours,
     create_category,
@@ -204,7 +204,7 @@ async def test_pages_continue_past_the_top_rated(runtime, guest, params):
             lng=71.4,
             tags=["wi-fi"],
         )
-        for index in range(MAX_WALKED_ROW_COUNT + 500)
+        for index in range(MAX_POSITION_WALK_ROW_COUNT + 500)
     ]
     async with runtime.database.begin() as connection:
         await write_organizations(connection, records, runtime.now)

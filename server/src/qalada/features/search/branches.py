@@ -23,14 +23,16 @@ from sqlalchemy import (
 from sqlalchemy.orm import InstrumentedAttribute
 
 from qalada.core.keyset import AnySelect
-from qalada.features.search.conditions import matches_tsquery, matches_tsquery_by_index
-from qalada.models.organization import Organization
+from qalada.features.search.conditions import matches_tsquery_by_index
+from qalada.models.organization import IS_TOP_RATED, Organization
 
 Column = ColumnElement[Any] | InstrumentedAttribute[Any]
 
 # An ordered index is fastest for frequent matches, but the planner would walk all of it for
 # conditions that never hold together. So a walk stops here, and a GIN index finds the rest.
-MAX_WALKED_ROW_COUNT = 2000
+MAX_POSITION_WALK_ROW_COUNT = 2000
+# Lower, because the next branch reads only the top-rated matches.
+MAX_RATING_WALK_ROW_COUNT = 1000
 
 
 class Tier(IntEnum):
@@ -55,7 +57,8 @@ class FilterShape:
     open_now: bool
 
 
-WALK_LIMIT = literal_column(str(MAX_WALKED_ROW_COUNT), Integer)
+POSITION_WALK_LIMIT = literal_column(str(MAX_POSITION_WALK_ROW_COUNT), Integer)
+RATING_WALK_LIMIT = literal_column(str(MAX_RATING_WALK_ROW_COUNT), Integer)
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
 CURSOR_RATING = bindparam("cursor_rating", type_=Double)
 CURSOR_DISTANCE = bindparam("cursor_distance", type_=Double)
@@ -73,8 +76,9 @@ IS_WHOLE_NAME = Organization.normalized_name == bindparam("normalized_text")
 WHOLE_WORD_TSQUERY = bindparam("whole_word_tsquery", type_=Text)
 PREFIX_TSQUERY = bindparam("prefix_tsquery", type_=Text)
 INDEX_TSQUERY = bindparam("index_tsquery", type_=Text)
-HAS_WHOLE_WORDS = matches_tsquery(WHOLE_WORD_TSQUERY)
-HAS_PREFIXES = matches_tsquery(PREFIX_TSQUERY)
+# A visible tsquery would cost the planner a selectivity estimate in every branch.
+HAS_WHOLE_WORDS = matches_tsquery_by_index(WHOLE_WORD_TSQUERY)
+HAS_PREFIXES = matches_tsquery_by_index(PREFIX_TSQUERY)
 
 
 def build_filters(shape: FilterShape) -> list[ColumnElement[bool]]:
@@ -157,11 +161,11 @@ def build_walk(shape: FilterShape, order: Order, *, has_cursor: bool) -> CTE:
     if order is Order.RATING:
         return (
             rows.order_by(Organization.rating.desc(), Organization.id.desc())
-            .limit(WALK_LIMIT)
+            .limit(RATING_WALK_LIMIT)
             .cte()
         )
     # A second sort column would lose the GiST index.
-    return rows.order_by(DISTANCE).fetch(WALK_LIMIT, with_ties=True).cte()
+    return rows.order_by(DISTANCE).fetch(POSITION_WALK_LIMIT, with_ties=True).cte()
 
 
 def select_from_walk(walk: CTE, tier: Tier, order: Order) -> AnySelect:
@@ -176,7 +180,7 @@ def build_text_condition(tier: Tier, order: Order) -> ColumnElement[bool]:
         # `IS TRUE` keeps a condition away from the GIN index.
         return IS_WHOLE_NAME & HAS_PREFIXES.is_(True)
     if tier is Tier.WHOLE_WORDS:
-        return matches_tsquery_by_index(WHOLE_WORD_TSQUERY) & ~IS_WHOLE_NAME
+        return HAS_WHOLE_WORDS & ~IS_WHOLE_NAME
     has_prefixes = matches_tsquery_by_index(INDEX_TSQUERY) & HAS_PREFIXES.is_(True)
     # Results by distance have a single tier.
     return (
@@ -197,5 +201,9 @@ def select_branches(shape: FilterShape, order: Order, cursor_tier: Tier | None) 
             branches.append(select_from_walk(walk, tier, order))
         text_condition = build_text_condition(tier, order) if shape.has_text else true()
         rows = select_by_sorting(tier, order, has_cursor=has_cursor)
-        branches.append(rows.where(text_condition, *build_filters(shape)))
+        rows = rows.where(text_condition, *build_filters(shape))
+        if tier is not Tier.WHOLE_NAME and order is not Order.DISTANCE:
+            # Top-rated matches sort first and often fill the page, from a smaller GIN index.
+            branches.append(rows.where(IS_TOP_RATED))
+        branches.append(rows)
     return branches

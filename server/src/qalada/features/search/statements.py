@@ -16,7 +16,7 @@ from sqlalchemy import (
 from qalada.core.keyset import AnySelect
 from qalada.features.organizations.service import SUMMARY_COLUMNS
 from qalada.features.search.branches import (
-    HAS_PREFIXES,
+    PREFIX_TSQUERY,
     ROW_LIMIT,
     FilterShape,
     Order,
@@ -25,6 +25,7 @@ from qalada.features.search.branches import (
     list_order_columns,
     select_branches,
 )
+from qalada.features.search.conditions import matches_tsquery
 from qalada.models.organization import Organization
 
 
@@ -69,7 +70,7 @@ def build_pin_statement(shape: FilterShape) -> Executable:
         )
         .where(
             ~Organization.is_archived,
-            HAS_PREFIXES if shape.has_text else true(),
+            matches_tsquery(PREFIX_TSQUERY) if shape.has_text else true(),
             *build_filters(shape),
             Organization.lat.between(bindparam("south"), bindparam("north")),
             Organization.lng.between(bindparam("west"), bindparam("east")),

@@ -238,6 +238,15 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_with={"gin_pending_list_limit": "256"},
     )
+    op.create_index(
+        "organizations_top_rated_idx",
+        "organizations",
+        ["search_vector", "category_path_ids", "tags"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+        postgresql_where=sa.text("rating >= 5"),
+    )
     op.create_table(
         "orphaned_media",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -895,6 +904,13 @@ def downgrade() -> None:
     op.drop_index(op.f("push_tickets_sent_at_idx"), table_name="push_tickets")
     op.drop_table("push_tickets")
     op.drop_table("orphaned_media")
+    op.drop_index(
+        "organizations_top_rated_idx",
+        table_name="organizations",
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": "256"},
+        postgresql_where=sa.text("rating >= 5"),
+    )
     op.drop_index(
         op.f("organizations_tags_idx"),
         table_name="organizations",
