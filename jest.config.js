@@ -37,6 +37,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Each worker of the acceptance tests also runs an API process with its own connections.
+  maxWorkers: 2,
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
 };

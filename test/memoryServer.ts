@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 
@@ -32,6 +33,11 @@ export function setUpMemoryServer() {
     },
     getRequests(route: string) {
       return server.requests.filter(({ method, path }) => `${method} ${path}` === route);
+    },
+    /** Returns the last request to `route` once there are `count` of them. */
+    async waitForRequest(route: string, count = 1) {
+      await waitFor(() => expect(server.getRequests(route)).toHaveLength(count));
+      return server.getRequests(route).at(-1);
     },
   };
 

@@ -3,17 +3,15 @@ import { router } from 'expo-router';
 
 import { endSession } from '@/store/sessionThunks';
 import { completeSignIn, enterText, press } from '@test/actions';
+import { openEditor } from '@test/editorActions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import {
   buildEditorArticle,
   buildEditorEvent,
   buildEditorSummary,
-  buildModeratedMedia,
-  buildModeratedReview,
   EDITOR_SESSION,
 } from '@test/factories/editorContent';
 import { setUpMemoryServer } from '@test/memoryServer';
-import { renderApp } from '@test/renderApp';
 
 const server = setUpMemoryServer();
 
@@ -24,49 +22,13 @@ beforeEach(() => {
   server.setRows('/editor/events', [buildEditorEvent()]);
 });
 
-function openEditor(path = '') {
-  return renderApp({ url: `/editor${path}`, session: EDITOR_SESSION });
-}
-
-async function waitForRequest(route, count = 1) {
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(count));
-  return server.getRequests(route).at(-1);
-}
-
-describe('the home screen', () => {
-  test('the moderation count sums pending and reported items', async () => {
-    const counts = { pendingMediaCount: 4, reportedMediaCount: 1, reportedReviewCount: 2 };
-    server.setReply('GET /editor/summary', buildEditorSummary(counts));
-
-    await openEditor();
-
-    expect(await screen.findByLabelText('Модерация, ждут решения: 7')).toBeOnTheScreen();
-  });
-
-  test('the drafts tile opens the list filtered by status', async () => {
-    await openEditor();
-
-    await press(/Черновики, в новостях/);
-
-    expect((await waitForRequest('GET /editor/news')).query.get('status')).toBe('draft');
-  });
-
-  test('a user without the role sees no editor area', async () => {
-    acceptSignIn(server);
-
-    await renderApp({ url: '/editor', session: buildSession() });
-
-    expect(await screen.findByText('Страница не найдена')).toBeOnTheScreen();
-  });
-});
-
 describe('the news list', () => {
   test('typed text becomes the search query', async () => {
     await openEditor('/news');
 
     await enterText('Найти по заголовку', ' мост ');
 
-    expect((await waitForRequest('GET /editor/news', 2)).query.get('q')).toBe('мост');
+    expect((await server.waitForRequest('GET /editor/news', 2)).query.get('q')).toBe('мост');
   });
 
   test('a published item with a future time is shown as scheduled', async () => {
@@ -88,7 +50,7 @@ describe('the news form', () => {
 
     await press(button);
 
-    expect((await waitForRequest('POST /editor/news')).body).toMatchObject({
+    expect((await server.waitForRequest('POST /editor/news')).body).toMatchObject({
       title: 'Новый парк',
       publishedAt: null,
       status,
@@ -114,7 +76,7 @@ describe('the news form', () => {
 
     await press('Запланировать');
 
-    const { body } = await waitForRequest('POST /editor/news');
+    const { body } = await server.waitForRequest('POST /editor/news');
     expect(body.publishedAt).toBe('2099-02-28T21:30:00.000Z');
   });
 
@@ -126,7 +88,7 @@ describe('the news form', () => {
 
     await press('Сохранить');
 
-    const { body } = await waitForRequest('PUT /editor/news/article-1');
+    const { body } = await server.waitForRequest('PUT /editor/news/article-1');
     expect(body.coverUrl).toBe('https://example.com/cover.jpg');
   });
 
@@ -173,7 +135,7 @@ describe('the news form', () => {
 
     await press('Удалить');
 
-    await waitForRequest('DELETE /editor/news/article-1');
+    await server.waitForRequest('DELETE /editor/news/article-1');
   });
 });
 
@@ -211,7 +173,9 @@ describe('an unsent form', () => {
     await completeSignIn();
     await press('Опубликовать');
 
-    expect((await waitForRequest('POST /editor/news', 2)).body.title).toBe('Начатая новость');
+    expect((await server.waitForRequest('POST /editor/news', 2)).body.title).toBe(
+      'Начатая новость',
+    );
   });
 
   test.each([
@@ -286,7 +250,7 @@ describe('a conflicting edit', () => {
     await press('Оставить мой вариант');
     await press('Сохранить');
 
-    expect((await waitForRequest(UPDATE, 2)).body).toMatchObject({
+    expect((await server.waitForRequest(UPDATE, 2)).body).toMatchObject({
       title: 'Мой заголовок',
       bodyMd: 'Их текст',
       version: 2,
@@ -321,7 +285,7 @@ describe('the event form', () => {
 
     await press('Сохранить');
 
-    const { body } = await waitForRequest(UPDATE);
+    const { body } = await server.waitForRequest(UPDATE);
     expect(body).toMatchObject({ organizationId: 'hall', venueText: 'Филармония' });
   });
 
@@ -334,7 +298,7 @@ describe('the event form', () => {
 
     await press('Сохранить');
 
-    expect((await waitForRequest(UPDATE)).body).toMatchObject({ lat: 51.16, lng: 71.42 });
+    expect((await server.waitForRequest(UPDATE)).body).toMatchObject({ lat: 51.16, lng: 71.42 });
   });
 
   test('cancelling saves the event with the cancelled status', async () => {
@@ -343,7 +307,10 @@ describe('the event form', () => {
     await press('Статус');
     await press('Отменить событие');
 
-    expect((await waitForRequest(UPDATE)).body).toMatchObject({ status: 'cancelled', version: 1 });
+    expect((await server.waitForRequest(UPDATE)).body).toMatchObject({
+      status: 'cancelled',
+      version: 1,
+    });
   });
 
   test("the server's field error appears under its field", async () => {
@@ -354,106 +321,5 @@ describe('the event form', () => {
     await press('Сохранить');
 
     expect(await screen.findByText(fields.endsAt)).toBeOnTheScreen();
-  });
-});
-
-describe('moderation', () => {
-  const MEDIA_DECISION = 'PUT /editor/moderation/media/media-1';
-
-  function openMediaQueue(fields = {}) {
-    server.setRows('/editor/moderation/media', [buildModeratedMedia(fields)]);
-    return openEditor('/moderation');
-  }
-
-  test.each([
-    ['Опубликовать', {}],
-    ['Оставить', { status: 'approved', reportCount: 1 }],
-  ])('"%s" approves the item', async (button, fields) => {
-    await openMediaQueue(fields);
-
-    await press(button);
-
-    expect((await waitForRequest(MEDIA_DECISION)).body).toEqual({ status: 'approved' });
-  });
-
-  test.each([
-    ['pending', 'Отклонить', 'Отклонить с этой причиной'],
-    ['approved', 'Снять', 'Снять с публикации'],
-  ])('rejecting a %s item sends the reason', async (status, button, confirmButton) => {
-    await openMediaQueue({ status });
-
-    await press(button);
-    await press('Реклама');
-    await press(confirmButton);
-
-    const { body } = await waitForRequest(MEDIA_DECISION);
-    expect(body).toEqual({ status: 'rejected', rejectReason: 'Реклама' });
-  });
-
-  test('a failed rejection keeps the typed reason', async () => {
-    await openMediaQueue();
-    await press('Отклонить');
-    await enterText('Причина', 'Чужое фото');
-    server.fault = 'fail';
-
-    await press('Отклонить с этой причиной');
-
-    await screen.findByText('Попробуйте ещё раз чуть позже.');
-    expect(screen.getByDisplayValue('Чужое фото')).toBeOnTheScreen();
-  });
-
-  test('a converting video cannot be approved', async () => {
-    await openMediaQueue({ type: 'video', isConverting: true, fileUrl: null, thumbUrl: null });
-
-    expect(await screen.findByText(/Видео обрабатывается/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Опубликовать' })).toBeDisabled();
-  });
-
-  test('a video opens in the player', async () => {
-    await openMediaQueue({ type: 'video', durationSec: 12, fileUrl: 'https://example.com/a.mp4' });
-
-    await press('Смотреть видео');
-
-    expect(await screen.findByTestId('video:https://example.com/a.mp4')).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['Оставить', 'visible'],
-    ['Скрыть', 'hidden'],
-  ])('"%s" makes a reported review %s', async (button, status) => {
-    server.setRows('/editor/moderation/reviews', [buildModeratedReview()]);
-    await openEditor('/moderation?queue=reviews');
-
-    await press(button);
-
-    const { body } = await waitForRequest('PUT /editor/moderation/reviews/review-1');
-    expect(body).toEqual({ status });
-  });
-
-  test('an author is suspended after a confirmation', async () => {
-    server.setReply('PUT /editor/users/author-1/suspension', {});
-    await openMediaQueue();
-
-    await press('Запретить автору публиковать');
-    await press('Запретить');
-
-    expect(await screen.findByText('Публикации запрещены')).toBeOnTheScreen();
-  });
-
-  test('a suspension is lifted from the list of suspended users', async () => {
-    const user = {
-      id: 'author-1',
-      displayName: 'Данияр',
-      isSuspended: true,
-      createdAt: '2027-01-01',
-    };
-    server.setRows('/editor/users', [user]);
-    server.setReply('DELETE /editor/users/author-1/suspension', {});
-    await openEditor('/suspensions');
-
-    await press(/Данияр/);
-    await press('Снять запрет');
-
-    expect(await screen.findByText('Запрет снят')).toBeOnTheScreen();
   });
 });

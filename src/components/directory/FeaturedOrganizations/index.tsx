@@ -12,14 +12,23 @@ import { useUserPosition } from '@/hooks/useUserPosition';
 import type { SearchPage } from '@/services/generated';
 import { sortByDistance } from '@/utils/distance';
 
+function getTitleKey(
+  { data, error }: QueryState<SearchPage>,
+  hasPosition: boolean,
+): 'general' | 'nearby' | 'topRated' {
+  // After a failed request the rows are a cached list, made for any position or for none.
+  if (error) return 'general';
+  if (hasPosition) return 'nearby';
+  return data?.items[0]?.ratingCount ? 'topRated' : 'general';
+}
+
 /** The nearest organizations, or the best rated with an invitation to allow location. */
 export function FeaturedOrganizations({ query }: { query: QueryState<SearchPage> }): ReactNode {
   const { t } = useTranslation();
   const { links } = useDevice();
   const { status, position, requestPosition } = useUserPosition();
-  // After a failed request the rows are a cached list, made for any position or for none.
-  const titleKey = query.error ? 'cached' : position ? 'nearby' : 'topRated';
   const items = query.data?.items;
+  const titleKey = getTitleKey(query, Boolean(position));
 
   return (
     <>
