@@ -21,7 +21,7 @@ export function Skeleton({ children }: PropsWithChildren): ReactNode {
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(
-    () => opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true)),
+    () => opacity.set(withRepeat(withTiming(0.65, { duration: 800 }), -1, true)),
     [opacity],
   );
 
@@ -50,7 +50,7 @@ export function SkeletonBlock({
 }: BlockProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View style={{ width, height, borderRadius: radius, backgroundColor: colors.surfaceMuted }} />
+    <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />
   );
 }
 
