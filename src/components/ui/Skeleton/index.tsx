@@ -49,9 +49,7 @@ export function SkeletonBlock({
   radius = radii.badge,
 }: BlockProps): ReactNode {
   const { colors } = useTheme();
-  return (
-    <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />
-  );
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.border }} />;
 }
 
 export function SkeletonLines(): ReactNode {
