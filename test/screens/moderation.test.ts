@@ -10,6 +10,7 @@ import {
   EDITOR_SESSION,
 } from '@test/factories/editorContent';
 import { setUpMemoryServer } from '@test/memoryServer';
+import { renderApp } from '@test/renderApp';
 
 const server = setUpMemoryServer();
 
