@@ -73,6 +73,7 @@ const injectedRtkApi = api
             north: queryArg.north,
             west: queryArg.west,
             east: queryArg.east,
+            zoom: queryArg.zoom,
           },
         }),
         providesTags: ["organizations"],
@@ -899,6 +900,8 @@ export type ListPinsArgs = {
   north?: number;
   west?: number;
   east?: number;
+  /** The map's zoom level. With it, numerous matches are merged into `clusters`. */
+  zoom?: number | null;
 };
 export type GetAccountResponse = /** status 200 Successful Response */ Account;
 export type GetAccountArgs = void;
@@ -1432,9 +1435,16 @@ export type Pin = {
   icon: CategoryIcon;
   openStatus: OpenStatus;
 };
+export type PinCluster = {
+  lat: number;
+  lng: number;
+  count: number;
+};
 export type PinPage = {
   items: Pin[];
   nextCursor?: string | null;
+  /** Stand for the matches that `items` omits. */
+  clusters: PinCluster[];
   /** More organizations match; the best rated are included. */
   truncated: boolean;
   /** The text searched for in place of `q`. */

@@ -44,6 +44,12 @@ class PinQuery(SearchFilters):
     north: Latitude = 90
     west: Longitude = -180
     east: Longitude = 180
+    zoom: int | None = Field(
+        default=None,
+        ge=0,
+        le=22,
+        description="The map's zoom level. With it, numerous matches are merged into `clusters`.",
+    )
 
 
 # A response holds thousands, and a model is several times larger and slower to create.
@@ -57,6 +63,14 @@ class Pin:
     open_status: OpenStatus
 
 
+@dataclass(slots=True)
+class PinCluster:
+    lat: float
+    lng: float
+    count: int
+
+
 class PinPage(Page[Pin]):
+    clusters: list[PinCluster] = Field(description="Stand for the matches that `items` omits.")
     truncated: bool = Field(description="More organizations match; the best rated are included.")
     corrected_query: str | None = Field(description="The text searched for in place of `q`.")

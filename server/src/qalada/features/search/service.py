@@ -13,9 +13,11 @@ from qalada.features.organizations.hours import WeekTime
 from qalada.features.organizations.service import add_computed_fields, get_week_time
 from qalada.features.search.branches import FilterShape, Order, Tier
 from qalada.features.search.corrections import find_correction
-from qalada.features.search.projection import compute_mercator_y
+from qalada.features.search.pin_statements import build_cluster_statement, build_pin_statement
+from qalada.features.search.projection import compute_cell_size, compute_mercator_y
 from qalada.features.search.schemas import (
     Pin,
+    PinCluster,
     PinPage,
     PinQuery,
     SearchFilters,
@@ -23,7 +25,7 @@ from qalada.features.search.schemas import (
     SearchQuery,
     SearchSort,
 )
-from qalada.features.search.statements import build_pin_statement, build_search_statement
+from qalada.features.search.statements import build_search_statement
 from qalada.features.search.text_query import parse_text_query
 from qalada.runtime import Runtime
 
@@ -71,15 +73,25 @@ async def search_organizations(
 async def list_pins(connection: AsyncConnection, runtime: Runtime, query: PinQuery) -> PinPage:
     parameters = query.model_dump(include={"south", "north", "west", "east"})
     parameters["row_limit"] = MAX_PIN_COUNT + 1
+    if query.zoom is None:
+        statement = build_pin_statement(get_filter_shape(query))
+    else:
+        statement = build_cluster_statement(get_filter_shape(query))
+        parameters["cell_size"] = compute_cell_size(query.zoom)
+
     week_time = get_week_time(runtime)
-    statement = build_pin_statement(get_filter_shape(query))
     rows, corrected_query = await fetch_rows(connection, statement, parameters, query, week_time)
-    items = [
-        Pin(pin_id, name, lat, lng, icon, week_time.get_open_status(open_bounds))
-        for pin_id, name, lat, lng, icon, open_bounds in rows[:MAX_PIN_COUNT]
-    ]
+    pins, clusters = [], []
+    for count, lat, lng, pin_id, name, icon, open_bounds in rows:
+        if count == 1:
+            pins.append(Pin(pin_id, name, lat, lng, icon, week_time.get_open_status(open_bounds)))
+        else:
+            clusters.append(PinCluster(lat, lng, count))
     return PinPage(
-        items=items, truncated=len(rows) > MAX_PIN_COUNT, corrected_query=corrected_query
+        items=pins[:MAX_PIN_COUNT],
+        clusters=clusters,
+        truncated=len(pins) + sum(cluster.count for cluster in clusters) > MAX_PIN_COUNT,
+        corrected_query=corrected_query,
     )
 
 

@@ -3,29 +3,18 @@
 from collections.abc import Iterable
 from functools import cache
 
-from sqlalchemy import (
-    CTE,
-    Executable,
-    bindparam,
-    func,
-    select,
-    true,
-    union,
-)
+from sqlalchemy import CTE, Executable, func, select, union
 
 from qalada.core.keyset import AnySelect
 from qalada.features.organizations.service import SUMMARY_COLUMNS
 from qalada.features.search.branches import (
-    PREFIX_TSQUERY,
     ROW_LIMIT,
     FilterShape,
     Order,
     Tier,
-    build_filters,
     list_order_columns,
     select_branches,
 )
-from qalada.features.search.conditions import matches_tsquery
 from qalada.models.organization import Organization
 
 
@@ -55,26 +44,3 @@ def build_search_statement(
 ) -> Executable:
     """`cursor_tier` is None for the first page."""
     return merge_branches(select_branches(shape, order, cursor_tier), order)
-
-
-@cache
-def build_pin_statement(shape: FilterShape) -> Executable:
-    return (
-        select(
-            Organization.id,
-            Organization.name,
-            Organization.lat,
-            Organization.lng,
-            Organization.icon,
-            Organization.open_bounds,
-        )
-        .where(
-            ~Organization.is_archived,
-            matches_tsquery(PREFIX_TSQUERY) if shape.has_text else true(),
-            *build_filters(shape),
-            Organization.lat.between(bindparam("south"), bindparam("north")),
-            Organization.lng.between(bindparam("west"), bindparam("east")),
-        )
-        .order_by(Organization.rating.desc(), Organization.id.desc())
-        .limit(ROW_LIMIT)
-    )
