@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createClusterIndex } from './clusters';
+import { createClusterIndex, MAX_CLUSTER_ZOOM } from './clusters';
 import { convertWidthToZoom, getRegionBounds } from './region';
 
 const pins = fc
@@ -26,4 +26,25 @@ test.each([3, 12, 25])('the markers at zoom %d account for every pin', (zoom) =>
 
   const clusteredCount = clusters.reduce((sum, { itemCount }) => sum + itemCount, 0);
   expect(clusteredCount + singleItems.length).toBe(5000);
+});
+
+describe('a server cluster', () => {
+  const bounds = { south: 50, north: 52, west: 70, east: 72 };
+  const pin = { id: 'pin', lat: 51.13, lng: 71.43 };
+  const mixedIndex = createClusterIndex([pin], [{ lat: 51.13, lng: 71.43, count: 40 }]);
+
+  test('adds its count to the pins that it overlaps', () => {
+    const { clusters } = mixedIndex.findMarkers(bounds, 12);
+
+    expect(clusters.map(({ itemCount }) => itemCount)).toEqual([41]);
+  });
+
+  test.each([
+    [12, 14],
+    [17, MAX_CLUSTER_ZOOM],
+  ])('at zoom %d expands at zoom %d, never into a list', (zoom, expectedZoom) => {
+    const [cluster] = mixedIndex.findMarkers(bounds, zoom).clusters;
+
+    expect(cluster.getExpansionZoom()).toBe(expectedZoom);
+  });
 });

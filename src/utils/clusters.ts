@@ -1,13 +1,20 @@
-import Supercluster from 'supercluster';
+import Supercluster, { type PointFeature } from 'supercluster';
 
 import { type Coordinates, type RegionBounds, TILE_SIZE } from './region';
 
 const CLUSTER_RADIUS_POINTS = 48;
 /** Items that still overlap at this zoom share a building, and zooming cannot separate them. */
 export const MAX_CLUSTER_ZOOM = 18;
+/** The zoom at which a server cluster splits is unknown, so a press zooms in this far. */
+const SERVER_CLUSTER_ZOOM_STEP = 2;
 
 export interface MapItem extends Coordinates {
   id: string;
+}
+
+/** Stands for `count` items that were not loaded. */
+export interface ServerCluster extends Coordinates {
+  count: number;
 }
 
 export interface Cluster<Item> extends Coordinates {
@@ -15,6 +22,7 @@ export interface Cluster<Item> extends Coordinates {
   itemCount: number;
   /** The zoom at which the cluster splits. */
   getExpansionZoom: () => number;
+  /** Empty if the cluster includes a server cluster. */
   getItems: () => Item[];
 }
 
@@ -25,21 +33,28 @@ export interface ClusterIndex<Item> {
   ) => { clusters: Cluster<Item>[]; singleItems: Item[] };
 }
 
+interface PointProperties<Item> {
+  item?: Item;
+  itemCount: number;
+}
+
 export function createClusterIndex<Item extends MapItem>(
   items: Item[],
+  serverClusters: ServerCluster[] = [],
   radiusPoints = CLUSTER_RADIUS_POINTS,
 ): ClusterIndex<Item> {
-  const index = new Supercluster<{ item: Item }, object>({
+  const index = new Supercluster<PointProperties<Item>, { itemCount: number }>({
     radius: radiusPoints,
     extent: TILE_SIZE,
     maxZoom: MAX_CLUSTER_ZOOM,
-  }).load(
-    items.map((item) => ({
-      type: 'Feature',
-      geometry: { type: 'Point', coordinates: [item.lng, item.lat] },
-      properties: { item },
-    })),
-  );
+    map: ({ itemCount }) => ({ itemCount }),
+    reduce: (total, { itemCount }) => {
+      total.itemCount += itemCount;
+    },
+  }).load([
+    ...items.map((item) => createPoint(item, { item, itemCount: 1 })),
+    ...serverClusters.map((cluster) => createPoint(cluster, { itemCount: cluster.count })),
+  ]);
 
   return {
     findMarkers({ west, south, east, north }, zoom) {
@@ -47,22 +62,37 @@ export function createClusterIndex<Item extends MapItem>(
       const singleItems: Item[] = [];
       const level = Math.min(Math.round(zoom), MAX_CLUSTER_ZOOM);
       for (const { geometry, properties } of index.getClusters([west, south, east, north], level)) {
-        if ('item' in properties) {
+        if ('item' in properties && properties.item) {
           singleItems.push(properties.item);
           continue;
         }
         const [lng = 0, lat = 0] = geometry.coordinates;
-        const clusterId = properties.cluster_id;
-        clusters.push({
-          id: String(clusterId),
-          lat,
-          lng,
-          itemCount: properties.point_count,
-          getExpansionZoom: () => index.getClusterExpansionZoom(clusterId),
-          getItems: () => index.getLeaves(clusterId, Infinity).map((leaf) => leaf.properties.item),
-        });
+        const { itemCount } = properties;
+        const cluster = { id: `${lat},${lng}`, lat, lng, itemCount };
+        if ('cluster_id' in properties && properties.point_count === itemCount) {
+          const clusterId = properties.cluster_id;
+          clusters.push({
+            ...cluster,
+            getExpansionZoom: () => index.getClusterExpansionZoom(clusterId),
+            getItems: () =>
+              index.getLeaves(clusterId, Infinity).flatMap((leaf) => leaf.properties.item ?? []),
+          });
+        } else {
+          clusters.push({
+            ...cluster,
+            getExpansionZoom: () => Math.min(level + SERVER_CLUSTER_ZOOM_STEP, MAX_CLUSTER_ZOOM),
+            getItems: () => [],
+          });
+        }
       }
       return { clusters, singleItems };
     },
   };
+}
+
+function createPoint<Properties extends object>(
+  { lat, lng }: Coordinates,
+  properties: Properties,
+): PointFeature<Properties> {
+  return { type: 'Feature', geometry: { type: 'Point', coordinates: [lng, lat] }, properties };
 }

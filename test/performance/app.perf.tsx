@@ -107,6 +107,7 @@ describe('5,000 pins', () => {
   beforeEach(() =>
     server.setReply('GET /organizations/pins', {
       items: pins,
+      clusters: [],
       truncated: false,
       correctedQuery: null,
     }),

@@ -9,6 +9,7 @@ import type { DirectorySearch } from '@/hooks/directory/useDirectorySearch';
 import { useMapPins } from '@/hooks/directory/useMapPins';
 import { useSearchResults } from '@/hooks/directory/useSearchResults';
 import { useNow } from '@/hooks/useNow';
+import type { SearchCriteria } from '@/services/directory';
 import type { Pin, SearchSort } from '@/services/generated';
 import { resolveOpenState } from '@/utils/openStatus';
 import { createRegion, type Region, REGION_WIDTHS } from '@/utils/region';
@@ -32,18 +33,22 @@ export const DirectoryMap = memo(function DirectoryMap({
   const now = useNow();
   const camera = useRef<MapCamera>(null);
   const [region, setRegion] = useState<Region>();
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selection, setSelection] = useState<{ pin: Pin; criteria: SearchCriteria }>();
   const results = useSearchResults(search.criteria, sort);
   const pinQuery = useMapPins(search.criteria, region);
   // The list's rows stand in while the pins load, and offline.
   const pins = pinQuery.data?.items ?? results.data ?? NO_PINS;
-  const selectedPin = pins.find(({ id }) => id === selectedId);
+  const selectedId = selection?.pin.id;
+  // A pin stays selected when the server merges it into a cluster, until the search changes.
+  const selectedPin =
+    pins.find(({ id }) => id === selectedId) ??
+    (selection?.criteria === search.criteria ? selection.pin : undefined);
 
   const isClosed = (pin: Pin): boolean => resolveOpenState(pin.openStatus, now) === 'closed';
 
   function selectPin(pin: Pin | undefined): void {
     Keyboard.dismiss();
-    setSelectedId(pin?.id);
+    setSelection(pin && { pin, criteria: search.criteria });
     if (pin) search.recordSearch();
   }
 
@@ -56,11 +61,13 @@ export const DirectoryMap = memo(function DirectoryMap({
     <ClusteredMap
       ref={camera}
       items={pins}
+      serverClusters={pinQuery.data?.clusters}
+      isTruncated={pinQuery.data?.truncated}
       getLabel={(pin) => pin.name}
       renderPin={(pin, isSelected) => (
         <MapPin {...CATEGORY_STYLES[pin.icon]} isSelected={isSelected} isClosed={isClosed(pin)} />
       )}
-      selectedId={selectedId}
+      selectedItem={selectedPin}
       onSelect={selectPin}
       onRegionChange={setRegion}
       onShowList={onShowList}

@@ -37,7 +37,8 @@ export function MapStatus({ pinQuery, results, region, onReveal }: Props): React
   if (!page || !region) return null;
 
   const bounds = getRegionBounds(region);
-  if (!page.items.some((pin) => containsPosition(bounds, pin))) {
+  // A cluster's position does not tell which part of the map its organizations cover.
+  if (page.clusters.length === 0 && !page.items.some((pin) => containsPosition(bounds, pin))) {
     const candidates = page.items.length > 0 ? page.items : (results.data ?? []);
     const [nearestPin] = sortByDistance(candidates, region);
     return (

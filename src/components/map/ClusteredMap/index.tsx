@@ -19,7 +19,13 @@ import { useUserPosition } from '@/hooks/useUserPosition';
 import { selectCity } from '@/store/city';
 import { useAppSelector } from '@/store/hooks';
 import { spacing } from '@/theme';
-import { type Cluster, createClusterIndex, type MapItem, MAX_CLUSTER_ZOOM } from '@/utils/clusters';
+import {
+  type Cluster,
+  createClusterIndex,
+  type MapItem,
+  MAX_CLUSTER_ZOOM,
+  type ServerCluster,
+} from '@/utils/clusters';
 import {
   containsPosition,
   convertWidthToZoom,
@@ -30,8 +36,8 @@ import {
   REGION_WIDTHS,
 } from '@/utils/region';
 
+import { ClusterMarker } from '../ClusterMarker';
 import { LocateButton } from '../LocateButton';
-import { MapPin } from '../MapPin';
 import { MapToggle } from '../MapToggle';
 
 /** Markers just outside the viewport are mounted too, so that a short pan reveals them at once. */
@@ -42,6 +48,10 @@ const LOGO_HEIGHT = 34;
 interface Props<Item> {
   /** Memoize it: a new array rebuilds the cluster index. */
   items: Item[];
+  /** Memoize it too. */
+  serverClusters?: ServerCluster[];
+  /** More items exist than `items` and `serverClusters` account for. */
+  isTruncated?: boolean;
   getLabel: (item: Item) => string;
   renderPin: (item: Item, isSelected: boolean) => ReactElement;
   /** Text for the pin of a cluster, whose count then moves to a badge. */
@@ -50,7 +60,8 @@ interface Props<Item> {
   clusterRadius?: number;
   /** The width in degrees of the region that opens around the user. */
   userRegionWidth?: number;
-  selectedId?: string;
+  /** It keeps a pin of its own, even while it is part of a cluster. */
+  selectedItem?: Item;
   /** Called without an item for a press on the map itself. */
   onSelect: (item: Item | undefined) => void;
   onRegionChange?: (region: Region) => void;
@@ -64,12 +75,14 @@ interface Props<Item> {
 /** A map that fills its parent. It opens on the user if they are in the city, else on its centre. */
 export function ClusteredMap<Item extends MapItem>({
   items,
+  serverClusters,
+  isTruncated = false,
   getLabel,
   renderPin,
   describeCluster,
   clusterRadius,
   userRegionWidth = REGION_WIDTHS.district,
-  selectedId,
+  selectedItem,
   onSelect,
   onRegionChange,
   onShowList,
@@ -95,13 +108,14 @@ export function ClusteredMap<Item extends MapItem>({
   const moveTo = (target: Region): void => camera.current?.moveTo(target);
   useImperativeHandle(ref, () => ({ moveTo }));
 
-  const index = useMemo(() => createClusterIndex(items, clusterRadius), [items, clusterRadius]);
+  const index = useMemo(
+    () => createClusterIndex(items, serverClusters, clusterRadius),
+    [items, serverClusters, clusterRadius],
+  );
   const { clusters, singleItems } = index.findMarkers(
     getRegionBounds(region, OVERSCAN_SCALE),
     convertWidthToZoom(region.lngDelta, width),
   );
-  // The selected item keeps a pin of its own even while it is part of a cluster.
-  const selectedItem = items.find(({ id }) => id === selectedId);
   const pinnedItems = new Set(selectedItem ? [...singleItems, selectedItem] : singleItems);
 
   function expandCluster(cluster: Cluster<Item>): void {
@@ -124,24 +138,16 @@ export function ClusteredMap<Item extends MapItem>({
           onRegionChange?.(visibleRegion);
         }}
       >
-        {clusters.map((cluster) => {
-          const countLabel = t('map.cluster', { count: cluster.itemCount });
-          const description = describeCluster?.(cluster.getItems());
-          return (
-            <map.Marker
-              key={cluster.id}
-              position={cluster}
-              label={description ? `${countLabel}, ${description}` : countLabel}
-              onPress={() => expandCluster(cluster)}
-            >
-              {description ? (
-                <MapPin text={description} count={cluster.itemCount} />
-              ) : (
-                <MapPin text={String(cluster.itemCount)} />
-              )}
-            </map.Marker>
-          );
-        })}
+        {clusters.map((cluster) => (
+          <ClusterMarker
+            key={cluster.id}
+            position={cluster}
+            count={cluster.itemCount}
+            isCountPartial={isTruncated}
+            description={describeCluster?.(cluster.getItems())}
+            onPress={() => expandCluster(cluster)}
+          />
+        ))}
         {[...pinnedItems].map((item) => (
           <map.Marker
             key={item.id}

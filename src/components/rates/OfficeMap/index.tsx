@@ -44,7 +44,7 @@ export function OfficeMap({ ranking }: { ranking: OfficeRanking }): ReactNode {
         describeCluster={(members) => formatRate(findClusterRate(members, side, now))}
         clusterRadius={RATE_PIN_WIDTH}
         userRegionWidth={REGION_WIDTHS.city}
-        selectedId={selectedOffice?.id}
+        selectedItem={selectedOffice}
         onSelect={(office) => setChosenId(office?.id)}
         renderPin={(office, isSelected) => (
           <MapPin
