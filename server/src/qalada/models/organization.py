@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, Index, Integer, Text, Uuid, text
+from sqlalchemy import Computed, Index, Integer, Text, TextClause, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, TSVECTOR, Range
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -15,8 +15,18 @@ IS_TOP_RATED = text("rating >= 5")
 GIN_PARAMETERS = {"gin_pending_list_limit": "256"}
 
 
-def create_gin_index(column: str) -> Index:
-    return Index(None, column, postgresql_using="gin", postgresql_with=GIN_PARAMETERS)
+def create_search_index(name: str, condition: TextClause | None = None) -> Index:
+    """The migrations define both functions, and `features.search.index_keys` queries them."""
+    return Index(
+        name,
+        text("list_search_keys(search_vector)"),
+        text("list_open_hours(open_minutes)"),
+        "category_path_ids",
+        "tags",
+        postgresql_using="gin",
+        postgresql_with=GIN_PARAMETERS,
+        postgresql_where=condition,
+    )
 
 
 class Organization(Base):
@@ -24,9 +34,22 @@ class Organization(Base):
 
     __tablename__ = "organizations"
     __table_args__ = (
-        Index(None, "rating", "id", postgresql_where=IS_LISTED),
+        # With the included columns, map clusters are computed without reading the table.
+        Index(
+            None,
+            "rating",
+            "id",
+            postgresql_include=["lat", "lng", "mercator_y"],
+            postgresql_where=IS_LISTED,
+        ),
+        Index(
+            None,
+            "lat",
+            "lng",
+            postgresql_include=["rating", "id", "mercator_y"],
+            postgresql_where=IS_LISTED,
+        ),
         Index(None, "normalized_name", "rating", "id", postgresql_where=IS_LISTED),
-        Index(None, "lat", "lng", postgresql_where=IS_LISTED),
         Index(
             "organizations_position_idx",
             text("point(lng, mercator_y)"),
@@ -37,18 +60,10 @@ class Organization(Base):
             "organizations_exchange_office_idx", "id", postgresql_where=text("is_exchange_office")
         ),
         Index(None, "is_archived", "updated_at", "id"),
-        create_gin_index("search_vector"),
-        create_gin_index("category_path_ids"),
-        create_gin_index("tags"),
-        Index(
-            "organizations_top_rated_idx",
-            "search_vector",
-            "category_path_ids",
-            "tags",
-            postgresql_using="gin",
-            postgresql_with=GIN_PARAMETERS,
-            postgresql_where=IS_TOP_RATED,
-        ),
+        # For the map and the editor's list, where the planner chooses between it and a walk.
+        Index(None, "search_vector", postgresql_using="gin", postgresql_with=GIN_PARAMETERS),
+        create_search_index("organizations_search_idx"),
+        create_search_index("organizations_top_rated_idx", IS_TOP_RATED),
     )
 
     id: Mapped[PrimaryKey]

@@ -88,3 +88,9 @@ async def test_nearest_first_without_matches_is_an_empty_page(editor, guest, par
     await create_organization(editor)
 
     assert await search_names(guest, sort="distance", **POSITION, **params) == []
+
+
+async def test_open_now_leaves_out_a_place_that_opens_later_in_the_hour(editor, guest):
+    await create_organization(editor, hours=build_daily_hours("12:30", "18:00"))
+
+    assert await search_names(guest, openNow=True) == []

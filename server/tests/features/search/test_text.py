@@ -215,3 +215,10 @@ async def test_pages_continue_past_the_top_rated(runtime, guest, params):
         "Нурлы"
     ] * 250
     assert len({item["id"] for item in items}) == 750
+
+
+async def test_words_that_differ_after_the_length_of_an_index_key_are_distinct(editor, guest):
+    await create_organization(editor, name="Электрооборудование")
+    await create_organization(editor, name="Электрооборудованный")
+
+    assert await search_names(guest, q="электрооборудовани") == ["Электрооборудование"]

@@ -23,7 +23,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import InstrumentedAttribute
 
 from qalada.core.keyset import AnySelect
-from qalada.features.search.conditions import matches_tsquery_by_index
+from qalada.features.search.conditions import matches_tsquery_by_row
+from qalada.features.search.index_keys import has_search_keys, is_open_in_hour_of
 from qalada.models.organization import IS_TOP_RATED, Organization
 
 Column = ColumnElement[Any] | InstrumentedAttribute[Any]
@@ -75,10 +76,11 @@ MAX_RATING = (
 IS_WHOLE_NAME = Organization.normalized_name == bindparam("normalized_text")
 WHOLE_WORD_TSQUERY = bindparam("whole_word_tsquery", type_=Text)
 PREFIX_TSQUERY = bindparam("prefix_tsquery", type_=Text)
-INDEX_TSQUERY = bindparam("index_tsquery", type_=Text)
-# A visible tsquery would cost the planner a selectivity estimate in every branch.
-HAS_WHOLE_WORDS = matches_tsquery_by_index(WHOLE_WORD_TSQUERY)
-HAS_PREFIXES = matches_tsquery_by_index(PREFIX_TSQUERY)
+MINUTE = bindparam("minute", type_=Integer)
+HAS_WHOLE_WORDS = matches_tsquery_by_row(WHOLE_WORD_TSQUERY)
+HAS_PREFIXES = matches_tsquery_by_row(PREFIX_TSQUERY)
+HAS_WHOLE_WORD_KEYS = has_search_keys(bindparam("whole_word_key_tsquery", type_=Text))
+HAS_PREFIX_KEYS = has_search_keys(bindparam("prefix_key_tsquery", type_=Text))
 
 
 def build_filters(shape: FilterShape) -> list[ColumnElement[bool]]:
@@ -89,7 +91,7 @@ def build_filters(shape: FilterShape) -> list[ColumnElement[bool]]:
     if shape.has_category:
         conditions.append(Organization.category_path_ids.contains(bindparam("category_ids")))
     if shape.open_now:
-        conditions.append(Organization.open_minutes.contains(bindparam("minute", type_=Integer)))
+        conditions.append(Organization.open_minutes.contains(MINUTE))
     return conditions
 
 
@@ -177,11 +179,10 @@ def select_from_walk(walk: CTE, tier: Tier, order: Order) -> AnySelect:
 
 def build_text_condition(tier: Tier, order: Order) -> ColumnElement[bool]:
     if tier is Tier.WHOLE_NAME:
-        # `IS TRUE` keeps a condition away from the GIN index.
-        return IS_WHOLE_NAME & HAS_PREFIXES.is_(True)
+        return IS_WHOLE_NAME & HAS_PREFIXES
     if tier is Tier.WHOLE_WORDS:
-        return HAS_WHOLE_WORDS & ~IS_WHOLE_NAME
-    has_prefixes = matches_tsquery_by_index(INDEX_TSQUERY) & HAS_PREFIXES.is_(True)
+        return HAS_WHOLE_WORD_KEYS & HAS_WHOLE_WORDS & ~IS_WHOLE_NAME
+    has_prefixes = HAS_PREFIX_KEYS & HAS_PREFIXES
     # Results by distance have a single tier.
     return (
         has_prefixes
@@ -202,6 +203,8 @@ def select_branches(shape: FilterShape, order: Order, cursor_tier: Tier | None) 
         text_condition = build_text_condition(tier, order) if shape.has_text else true()
         rows = select_by_sorting(tier, order, has_cursor=has_cursor)
         rows = rows.where(text_condition, *build_filters(shape))
+        if tier is not Tier.WHOLE_NAME and shape.open_now:
+            rows = rows.where(is_open_in_hour_of(MINUTE))
         if tier is not Tier.WHOLE_NAME and order is not Order.DISTANCE:
             # Top-rated matches sort first and often fill the page, from a smaller GIN index.
             branches.append(rows.where(IS_TOP_RATED))

@@ -9,9 +9,12 @@ def matches_tsquery(tsquery: str | ColumnElement[str]) -> ColumnElement[bool]:
     return Organization.search_vector.bool_op("@@")(cast(tsquery, TSQUERY))
 
 
-def matches_tsquery_by_index(tsquery: ColumnElement[str]) -> ColumnElement[bool]:
-    """Hide `tsquery` in a subquery, so that the planner assumes few matches and uses GIN.
+def matches_tsquery_by_row(tsquery: ColumnElement[str]) -> ColumnElement[bool]:
+    """Like `matches_tsquery`, for rows that another condition finds.
 
-    With the real estimate, two frequent words that seldom occur together get a sequential scan.
+    `IS TRUE` keeps the condition away from its index, and the subquery spares the planner a
+    selectivity estimate.
     """
-    return matches_tsquery(select(cast(tsquery, TSQUERY)).scalar_subquery())
+    return matches_tsquery(
+        select(cast(tsquery, TSQUERY)).correlate_except(None).scalar_subquery()
+    ).is_(True)

@@ -94,4 +94,5 @@ def generate_edits(word: str) -> set[str]:
     edits = {head + tail for head, tail in cuts}
     edits |= {head + tail[1:2] + tail[:1] + tail[2:] for head, tail in splits}
     edits |= {f"{head}{letter}{tail}" for head, tail in splits + cuts for letter in alphabet}
-    return edits - {word}
+    edits.discard(word)
+    return edits

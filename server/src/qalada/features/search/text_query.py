@@ -11,13 +11,13 @@ from pydantic import AfterValidator, Field
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
 from qalada.core.text import normalize_text
+from qalada.features.search.index_keys import WORD_END, build_key_tsquery
 from qalada.features.search.lexemes import STEM_MARKER, FieldWeight, stem_word
 
 MAX_QUERY_LENGTH = 200
 MAX_QUERY_WORD_COUNT = 12
-MIN_SELECTIVE_LETTER_COUNT = 6
 # No lexeme holds punctuation.
-UNMATCHABLE_TSQUERY = "-"
+UNMATCHABLE_WORD = "-"
 
 TOO_MANY_WORDS = Message(
     ru="В запросе может быть не больше {max_count} слов.",
@@ -42,13 +42,12 @@ class SearchMode(StrEnum):
     TAGS = "tags"
 
 
-# A tsquery term without weights matches every field.
-WEIGHTS_BY_MODE = {
-    SearchMode.ALL: "",
-    SearchMode.NAME: FieldWeight.NAME,
-    SearchMode.ADDRESS: FieldWeight.ADDRESS,
-    SearchMode.CATEGORY: FieldWeight.CATEGORY,
-    SearchMode.TAGS: FieldWeight.TAG,
+FIELDS_BY_MODE = {
+    SearchMode.ALL: list(FieldWeight),
+    SearchMode.NAME: [FieldWeight.NAME],
+    SearchMode.ADDRESS: [FieldWeight.ADDRESS],
+    SearchMode.CATEGORY: [FieldWeight.CATEGORY],
+    SearchMode.TAGS: [FieldWeight.TAG],
 }
 
 
@@ -71,18 +70,21 @@ class TextQuery:
     whole_word_tsquery: str
     # Every word is a prefix of a word or has the stem of one.
     prefix_tsquery: str
-    # The part of `prefix_tsquery` that is worth a lookup in the GIN index.
-    index_tsquery: str
+    # The same two, in the keys of the search index.
+    whole_word_key_tsquery: str
+    prefix_key_tsquery: str
 
 
 def parse_text_query(text: str, mode: SearchMode) -> TextQuery:
     normalized_text = normalize_text(text)
-    words = split_query_words(normalized_text)
+    words = split_query_words(normalized_text) or [UNMATCHABLE_WORD]
+    fields = FIELDS_BY_MODE[mode]
     return TextQuery(
         normalized_text=normalized_text,
-        whole_word_tsquery=build_tsquery(words, mode, match_suffix=""),
-        prefix_tsquery=build_tsquery(words, mode, match_suffix="*"),
-        index_tsquery=build_tsquery(choose_index_words(words), mode, match_suffix="*"),
+        whole_word_tsquery=build_tsquery(words, fields, match_suffix=""),
+        prefix_tsquery=build_tsquery(words, fields, match_suffix="*"),
+        whole_word_key_tsquery=build_key_tsquery(words, fields, ending=WORD_END),
+        prefix_key_tsquery=build_key_tsquery(words, fields, ending=""),
     )
 
 
@@ -90,17 +92,11 @@ def split_query_words(normalized_text: str) -> list[str]:
     return STREET_TYPE.sub("", normalized_text).split() or normalized_text.split()
 
 
-def choose_index_words(words: list[str]) -> list[str]:
-    """Leave out single letters, which match much of the index, if the rest is likely to be rare."""
-    longer_words = [word for word in words if len(word) > 1]
-    return longer_words if sum(map(len, longer_words)) >= MIN_SELECTIVE_LETTER_COUNT else words
-
-
-def build_tsquery(words: Sequence[str], mode: SearchMode, *, match_suffix: str) -> str:
+def build_tsquery(words: Sequence[str], fields: Sequence[FieldWeight], *, match_suffix: str) -> str:
     """`words` hold only letters and digits, so they cannot contain tsquery syntax."""
-    weights = WEIGHTS_BY_MODE[mode]
+    weights = "".join(fields)
     terms = (
         f"({word}:{match_suffix}{weights} | {STEM_MARKER}{stem_word(word)}:{weights})"
         for word in dict.fromkeys(words)
     )
-    return " & ".join(terms) or UNMATCHABLE_TSQUERY
+    return " & ".join(terms)
