@@ -1,9 +1,16 @@
+"""Runs the uploaded imports.
+
+Real imports run one after another, because a later file may correct the rows of an earlier one.
+A dry run writes nothing, so its batches alternate with those of the other files.
+"""
+
 import asyncio
+from collections.abc import AsyncIterator
 from datetime import timedelta
 from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.database import try_acquire_transaction_lock
@@ -18,29 +25,43 @@ from qalada.runtime import Runtime
 
 # Attempts in a row that commit no batch.
 MAX_ATTEMPT_COUNT = 3
+# Each run keeps its file in memory.
+MAX_PARALLEL_DRY_RUNS = 2
 RETENTION = timedelta(days=7)
 
 IS_UNFINISHED = OrganizationImport.status.in_([ImportStatus.PENDING, ImportStatus.RUNNING])
-NEXT_IMPORT = (
-    select(OrganizationImport.id)
+QUEUE_STATEMENT = (
+    select(OrganizationImport.id, OrganizationImport.created_at)
     .where(IS_UNFINISHED)
     .order_by(OrganizationImport.created_at, OrganizationImport.id)
-    .limit(1)
 )
+DUE_IMPORTS_STATEMENT = union_all(
+    QUEUE_STATEMENT.where(~OrganizationImport.dry_run).limit(1),
+    QUEUE_STATEMENT.where(OrganizationImport.dry_run).limit(MAX_PARALLEL_DRY_RUNS),
+).order_by("created_at", "id")
 
 
 async def run_pending_imports(runtime: Runtime) -> None:
-    """Run the unfinished imports in upload order, unless another worker is doing so.
+    """Advance each due import by one batch in turn, unless another worker is doing so.
 
-    The lock ends with its connection, so the import of a crashed worker is simply next in line.
+    The lock ends with its connection, so the next worker resumes the imports of a crashed one.
     """
     async with runtime.database.begin() as lock_connection:
-        if await try_acquire_transaction_lock(lock_connection, "import_queue"):
-            while import_id := await lock_connection.scalar(NEXT_IMPORT):
-                await run_import(runtime, import_id)
+        if not await try_acquire_transaction_lock(lock_connection, "import_queue"):
+            return
+        runs: dict[UUID, AsyncIterator[ImportReport]] = {}
+        while due_ids := (await lock_connection.scalars(DUE_IMPORTS_STATEMENT)).all():
+            runs = {
+                import_id: runs.get(import_id) or run_import(runtime, import_id)
+                for import_id in due_ids
+            }
+            for import_id in due_ids:
+                if await anext(runs[import_id], None) is None:
+                    del runs[import_id]
 
 
-async def run_import(runtime: Runtime, import_id: UUID) -> None:
+async def run_import(runtime: Runtime, import_id: UUID) -> AsyncIterator[ImportReport]:
+    """Start or resume `import_id`, and yield its report after each committed batch."""
     async with runtime.database.begin() as connection:
         result = await connection.execute(
             update(OrganizationImport)
@@ -68,6 +89,7 @@ async def run_import(runtime: Runtime, import_id: UUID) -> None:
             await update_import(
                 connection, import_id, report=report.model_dump(mode="json"), attempt_count=1
             )
+        yield report
     if not job.dry_run:
         await vacuum_tables(runtime.database, *WRITTEN_MODELS)
     async with runtime.database.begin() as connection:

@@ -94,7 +94,7 @@ async def apply_organization_import(
 ) -> OrganizationImportDetail:
     """Import the file of a finished dry run. The import keeps its ID and starts a new report."""
     async with runtime.database.begin() as connection:
-        return await service.apply_dry_run(connection, id, language)
+        return await service.apply_dry_run(connection, id, language, runtime.now)
 
 
 @editor_router.get("/organization-exports", response_class=Response, responses=FILE_RESPONSES)

@@ -61,9 +61,9 @@ async def queue_import(
 
 
 async def apply_dry_run(
-    connection: AsyncConnection, import_id: UUID, language: Language
+    connection: AsyncConnection, import_id: UUID, language: Language, now: datetime
 ) -> OrganizationImportDetail:
-    """Queue a finished dry run as a real import. Repeating the call changes nothing."""
+    """Queue a finished dry run as the newest real import. Repeating the call changes nothing."""
     await connection.execute(
         update(OrganizationImport)
         .where(
@@ -71,7 +71,7 @@ async def apply_dry_run(
             OrganizationImport.dry_run,
             OrganizationImport.status == ImportStatus.FINISHED,
         )
-        .values(dry_run=False, **QUEUED_VALUES)
+        .values(dry_run=False, created_at=now, **QUEUED_VALUES)
     )
     organization_import = await get_import(connection, import_id, language)
     if organization_import.dry_run:
