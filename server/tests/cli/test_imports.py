@@ -59,7 +59,9 @@ async def test_second_address_import_moves_a_house_and_keeps_its_aliases(run_imp
     assert get_item_values(response, "lat") == [51.3]
 
 
-@pytest.mark.parametrize("cells", [{"house": ""}, {"street": "я" * 201}, {"lat": "", "lng": ""}])
+@pytest.mark.parametrize(
+    "cells", [{"house": ""}, {"street": "я" * 201}, {"lat": "", "lng": ""}, {"lat": "43.24"}]
+)
 async def test_invalid_address_row_is_rejected(run_import, cells):
     result = await run_import("import-addresses", build_csv(ADDRESS, ADDRESS | cells))
 

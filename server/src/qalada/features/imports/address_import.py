@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import FieldValueError
+from qalada.core.positions import check_position
 from qalada.core.settings import DatabaseSettings
 from qalada.core.validation_messages import INCOMPLETE_POSITION, MESSAGES_BY_ERROR_TYPE, REQUIRED
 from qalada.features.geocoding.service import AddressRecord, store_addresses
@@ -36,9 +37,10 @@ async def import_address_rows(
 def parse_address_row(row: TableRow, settings: DatabaseSettings) -> AddressRecord:
     row.check_cells()
     street, house = get_required_name(row, "street"), get_required_name(row, "house")
-    position = parse_position(row.cells, settings)
+    position = parse_position(row.cells)
     if position is None:
         raise FieldValueError(INCOMPLETE_POSITION)
+    check_position(settings, position)
     aliases = parse_list(row.cells.get("street_aliases", ""), ";")
     return AddressRecord(street, house, *position, street_aliases=aliases)
 

@@ -4,7 +4,7 @@ import re
 
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
-from qalada.core.settings import DatabaseSettings
+from qalada.core.positions import Position
 from qalada.core.validation_messages import INCOMPLETE_POSITION
 from qalada.features.imports import messages
 
@@ -58,15 +58,10 @@ def parse_coordinate(text: str) -> float:
     return float(number.replace(",", "."))
 
 
-def parse_position(cells: dict[str, str], settings: DatabaseSettings) -> tuple[float, float] | None:
+def parse_position(cells: dict[str, str]) -> Position | None:
     """Return the row's latitude and longitude, or None if both cells are empty."""
     if "lat" not in cells and "lng" not in cells:
         return None
     if "lat" not in cells or "lng" not in cells:
         raise FieldValueError(INCOMPLETE_POSITION)
-    lat, lng = parse_coordinate(cells["lat"]), parse_coordinate(cells["lng"])
-    if settings.is_inside_city(lat, lng):
-        return lat, lng
-    is_swapped = settings.is_inside_city(lng, lat)
-    message = messages.SWAPPED_POSITION if is_swapped else messages.POSITION_OUTSIDE_CITY
-    raise FieldValueError(message.format(lat=lat, lng=lng))
+    return parse_coordinate(cells["lat"]), parse_coordinate(cells["lng"])

@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import FieldValueError
+from qalada.core.positions import check_position
 from qalada.core.settings import DatabaseSettings
 from qalada.core.text import normalize_text
 from qalada.core.validation_messages import REQUIRED
@@ -77,6 +78,7 @@ class OrganizationImporter:
         for row in parsed_rows:
             try:
                 stored = stored_organizations.claim_record(row)
+                self.check_row_position(row, stored)
                 if stored is None:
                     await self.complete_new_row(connection, row)
                 changes.append(Change(row, stored, build_record(row, stored)))
@@ -98,13 +100,18 @@ class OrganizationImporter:
         parsed_rows = []
         for row in rows:
             try:
-                parsed_row = parse_organization_row(row, self.settings)
+                parsed_row = parse_organization_row(row)
                 self.registry.register_row(parsed_row)
             except FieldValueError as error:
                 result.reject_row(row.number, error.message)
             else:
                 parsed_rows.append(parsed_row)
         return parsed_rows
+
+    def check_row_position(self, row: ParsedRow, stored: OrganizationRecord | None) -> None:
+        if "lat" in row.values:
+            stored_position = (stored.lat, stored.lng) if stored else None
+            check_position(self.settings, (row.values["lat"], row.values["lng"]), stored_position)
 
     async def complete_new_row(self, connection: AsyncConnection, row: ParsedRow) -> None:
         """Check the cells that a new organization needs, and geocode it if it has no position."""

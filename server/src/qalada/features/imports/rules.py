@@ -10,7 +10,6 @@ from pydantic import Field, ValidationError
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
 from qalada.core.schemas import RequestModel
-from qalada.core.settings import DatabaseSettings
 from qalada.core.validation_messages import describe_validation_error
 from qalada.features.categories.paths import CategoryPath
 from qalada.features.categories.schemas import CategoryName
@@ -56,7 +55,7 @@ class ParsedRow:
         self.warnings.append(message.format(value=messages.shorten_value(value)))
 
 
-def parse_organization_row(row: TableRow, settings: DatabaseSettings) -> ParsedRow:
+def parse_organization_row(row: TableRow) -> ParsedRow:
     """Raise `FieldValueError` to reject `row`. An unreadable contact or schedule is a warning."""
     row.check_cells()
     cells = {key: text for key, text in row.cells.items() if text.casefold() not in PLACEHOLDERS}
@@ -66,7 +65,7 @@ def parse_organization_row(row: TableRow, settings: DatabaseSettings) -> ParsedR
     for key in ("name", "address", "categories"):
         if LOST_LETTER.search(cells.get(key, "")):
             parsed.add_warning(messages.LOST_LETTERS, cells[key])
-    if position := parse_position(cells, settings):
+    if position := parse_position(cells):
         parsed.values["lat"], parsed.values["lng"] = position
     if tags := parse_list(cells.get("tags", ""), ";,"):
         parsed.values["tags"] = tags
