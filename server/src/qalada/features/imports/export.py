@@ -8,10 +8,10 @@ from sqlalchemy import RowMapping, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.language import Language, Message
+from qalada.features.categories.paths import list_paths
 from qalada.features.categories.tree import CategoryTree, load_category_tree
 from qalada.features.imports.batches import BATCH_SIZE
 from qalada.features.imports.hours import format_hours
-from qalada.features.imports.rules import list_category_paths
 from qalada.features.imports.schemas import ExportFormat
 from qalada.features.imports.writers import create_writer
 from qalada.features.organizations.indexing import OrganizationRecord
@@ -50,10 +50,11 @@ async def export_organizations(
 def format_record(
     record: OrganizationRecord, tree: CategoryTree, language: Language
 ) -> dict[str, str]:
+    category_paths = list_paths(tree, record.category_ids)
     return {
         "external_id": record.external_id or str(record.id),
         "name": record.name,
-        "categories": "; ".join(" > ".join(path) for path in list_category_paths(record, tree)),
+        "categories": "; ".join(" > ".join(path) for path in category_paths),
         "tags": "; ".join(record.tags),
         "address": record.address,
         # As numbers, a spreadsheet would round them to 15 digits.

@@ -12,7 +12,7 @@ from qalada.core.positions import check_position
 from qalada.core.settings import DatabaseSettings
 from qalada.core.text import normalize_text
 from qalada.core.validation_messages import REQUIRED
-from qalada.features.categories.paths import create_category_paths
+from qalada.features.categories.paths import PathResolver
 from qalada.features.categories.tree import load_category_tree
 from qalada.features.geocoding.rules import is_certain
 from qalada.features.geocoding.schemas import Precision
@@ -21,12 +21,7 @@ from qalada.features.imports import messages
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT
 from qalada.features.imports.matching import RowRegistry, load_stored_organizations
 from qalada.features.imports.report import BatchResult, Outcome
-from qalada.features.imports.rules import (
-    ParsedRow,
-    describe_invalid_cell,
-    list_category_paths,
-    parse_organization_row,
-)
+from qalada.features.imports.rules import ParsedRow, describe_invalid_cell, parse_organization_row
 from qalada.features.imports.tables import TableRow
 from qalada.features.organizations.hours import compute_open_bounds
 from qalada.features.organizations.indexing import OrganizationRecord
@@ -74,6 +69,7 @@ class OrganizationImporter:
         parsed_rows = self.parse_rows(rows, result)
         await lock_directory(connection)
         stored_organizations = await load_stored_organizations(connection, parsed_rows)
+        categories = PathResolver(await load_category_tree(connection))
         changes = []
         for row in parsed_rows:
             try:
@@ -81,15 +77,16 @@ class OrganizationImporter:
                 self.check_row_position(row, stored)
                 if stored is None:
                     await self.complete_new_row(connection, row)
-                changes.append(Change(row, stored, build_record(row, stored)))
+                record = build_record(row, stored)
+                # The last check, so that a rejected row creates no category.
+                if paths := row.category_paths:
+                    record.category_ids = categories.resolve_paths(paths, record.category_ids)
+                changes.append(Change(row, stored, record))
             except FieldValueError as error:
                 result.reject_row(row.number, error.message)
 
-        async with connection.begin_nested() as savepoint:
-            await assign_categories(connection, changes)
-            if self.dry_run:
-                await savepoint.rollback()
         if not self.dry_run:
+            await categories.save_new_categories(connection)
             records = [item.record for item in changes if item.outcome is not Outcome.UNCHANGED]
             await write_organizations(connection, records, now)
         for change in changes:
@@ -149,19 +146,3 @@ def build_record(row: ParsedRow, stored: OrganizationRecord | None) -> Organizat
     if "lat" not in row.values and normalize_text(record.address) != normalize_text(stored.address):
         row.warnings.append(messages.KEPT_POSITION)
     return record
-
-
-async def assign_categories(connection: AsyncConnection, changes: Sequence[Change]) -> None:
-    # Two categories may share a path, so a cell that names the stored ones is not resolved again.
-    tree = await load_category_tree(connection)
-    pending = [
-        change
-        for change in changes
-        if change.row.category_paths
-        and change.row.category_paths != list_category_paths(change.record, tree)
-    ]
-    paths = [path for change in pending for path in change.row.category_paths]
-    ids_by_path = await create_category_paths(connection, paths)
-    for change in pending:
-        category_ids = (ids_by_path[path] for path in change.row.category_paths)
-        change.record.category_ids = list(dict.fromkeys(category_ids))

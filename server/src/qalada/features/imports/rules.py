@@ -13,14 +13,13 @@ from qalada.core.schemas import RequestModel
 from qalada.core.validation_messages import describe_validation_error
 from qalada.features.categories.paths import CategoryPath
 from qalada.features.categories.schemas import CategoryName
-from qalada.features.categories.tree import CategoryTree
 from qalada.features.imports import messages
 from qalada.features.imports.cells import parse_flag, parse_list, parse_position, restore_integer
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT, normalize_header
 from qalada.features.imports.hours import parse_hours
 from qalada.features.imports.tables import TableRow
 from qalada.features.organizations.contacts import normalize_phone, normalize_website
-from qalada.features.organizations.indexing import OrganizationRecord, build_name_address_key
+from qalada.features.organizations.indexing import build_name_address_key
 
 MAX_CATEGORY_DEPTH = 10
 # What people type in an optional cell that has no value.
@@ -117,13 +116,6 @@ def add_website(parsed: ParsedRow, text: str) -> None:
         parsed.values["website"] = normalize_website(text)
     except FieldValueError:
         parsed.add_warning(messages.SKIPPED_WEBSITE, text)
-
-
-def list_category_paths(record: OrganizationRecord, tree: CategoryTree) -> list[CategoryPath]:
-    return [
-        tuple(category.name_ru for category in tree.paths[category_id])
-        for category_id in record.category_ids
-    ]
 
 
 def describe_invalid_cell(error: ValidationError) -> FieldValueError:
