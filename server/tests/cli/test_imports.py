@@ -67,3 +67,17 @@ async def test_invalid_address_row_is_rejected(run_import, cells):
 
     assert result.exit_code == 1
     assert result.stdout.endswith("Addresses: 1 stored, 1 rejected.\n")
+
+
+@pytest.mark.parametrize("house", ["12.янв", "янв.45", "2027-01-12"])
+async def test_house_number_that_became_a_date_is_rejected(run_import, house):
+    result = await run_import("import-addresses", build_csv(ADDRESS | {"house": house}))
+
+    assert result.stdout.startswith(f"Row 2: error: Таблица превратила значение в дату «{house}»")
+
+
+async def test_house_number_loses_a_zero_fraction(run_import, editor):
+    await run_import("import-addresses", build_csv(ADDRESS | {"house": "12.0"}))
+
+    response = await editor.get("/editor/geocode", params={"address": "Достык 12"})
+    assert get_item_values(response, "label") == ["улица Достык, 12"]

@@ -1,8 +1,11 @@
+from datetime import date
+
 import pytest
 
 from tests.support.imports import (
     build_csv,
     build_row,
+    build_workbook,
     create_addresses,
     get_organizations,
     import_file,
@@ -67,6 +70,17 @@ async def test_invalid_row_is_rejected_and_the_others_are_imported(
     [issue] = report["issues"]
     assert (report["createdCount"], issue["rowNumber"], issue["severity"]) == (1, 3, "error")
     assert expected_text in issue["message"]
+
+
+@pytest.mark.parametrize("cell", [date(2027, 7, 24), "24.июл", "24-Jul", "24.07.2027"])
+async def test_tag_that_became_a_date_keeps_the_stored_tags(editor, runtime, cell):
+    organization = await create_organization(editor, tags=["24/7"])
+    content = build_workbook(Sheet=[["external_id", "tags"], [organization["id"], cell]])
+
+    report = await import_file(editor, runtime, content)
+
+    assert await get_organizations(editor) == [organization]
+    assert "в дату" in report["issues"][0]["message"]
 
 
 async def test_row_shifted_by_an_unquoted_delimiter_is_rejected(editor, runtime):

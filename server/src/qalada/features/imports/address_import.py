@@ -10,7 +10,12 @@ from qalada.core.settings import DatabaseSettings
 from qalada.core.validation_messages import INCOMPLETE_POSITION, MESSAGES_BY_ERROR_TYPE, REQUIRED
 from qalada.features.geocoding.service import AddressRecord, store_addresses
 from qalada.features.imports import messages
-from qalada.features.imports.cells import parse_list, parse_position
+from qalada.features.imports.cells import (
+    SPREADSHEET_DATE,
+    parse_list,
+    parse_position,
+    restore_integer,
+)
 from qalada.features.imports.columns import ADDRESS_LAYOUT
 from qalada.features.imports.report import BatchResult, Outcome
 from qalada.features.imports.tables import TableRow
@@ -37,12 +42,14 @@ async def import_address_rows(
 def parse_address_row(row: TableRow, settings: DatabaseSettings) -> AddressRecord:
     row.check_cells()
     street, house = get_required_name(row, "street"), get_required_name(row, "house")
+    if SPREADSHEET_DATE.fullmatch(house):
+        raise FieldValueError(messages.CONVERTED_TO_DATE.format(value=house))
     position = parse_position(row.cells)
     if position is None:
         raise FieldValueError(INCOMPLETE_POSITION)
     check_position(settings, position)
     aliases = parse_list(row.cells.get("street_aliases", ""), ";")
-    return AddressRecord(street, house, *position, street_aliases=aliases)
+    return AddressRecord(street, restore_integer(house) or house, *position, street_aliases=aliases)
 
 
 def get_required_name(row: TableRow, key: str) -> str:

@@ -15,6 +15,15 @@ ESCAPED_FORMULA_START = re.compile(r"""(^|[;,\t\r\n])'(?=['"]*[=+\-@])""")
 DECIMAL_NUMBER = re.compile(r"[+-]?\d+([.,]\d+)?([eE][+-]?\d+)?")
 SCIENTIFIC_NUMBER = re.compile(r"(\d)[.,](\d+)[eE]\+(\d{1,2})")
 ZERO_FRACTION = re.compile(r"^(\d+)[.,]0{1,2}$")
+MONTH = (
+    "янв|фев|мар|апр|май|июн|июл|авг|сен|окт|ноя|дек|"
+    "jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec"
+)
+# What a spreadsheet makes of a typed `12/1` or `24/7`: a workbook's date, or its text in CSV.
+SPREADSHEET_DATE = re.compile(
+    rf"\d{{4}}-\d\d-\d\d( 00:00:00)?|\d\d\.\d\d\.\d{{4}}|\d\d?[.-]({MONTH})|({MONTH})[.-]\d\d",
+    re.IGNORECASE,
+)
 TRUE_WORDS = {"true", "1", "yes", "y", "да", "истина", "иә", "ия"}
 FALSE_WORDS = {"false", "0", "no", "n", "нет", "ложь", "жоқ", "жок"}
 

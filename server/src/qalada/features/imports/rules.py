@@ -14,7 +14,13 @@ from qalada.core.validation_messages import describe_validation_error
 from qalada.features.categories.paths import CategoryPath
 from qalada.features.categories.schemas import CategoryName
 from qalada.features.imports import messages
-from qalada.features.imports.cells import parse_flag, parse_list, parse_position, restore_integer
+from qalada.features.imports.cells import (
+    SPREADSHEET_DATE,
+    parse_flag,
+    parse_list,
+    parse_position,
+    restore_integer,
+)
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT, normalize_header
 from qalada.features.imports.hours import parse_hours
 from qalada.features.imports.tables import TableRow
@@ -66,8 +72,8 @@ def parse_organization_row(row: TableRow) -> ParsedRow:
             parsed.add_warning(messages.LOST_LETTERS, cells[key])
     if position := parse_position(cells):
         parsed.values["lat"], parsed.values["lng"] = position
-    if tags := parse_list(cells.get("tags", ""), ";,"):
-        parsed.values["tags"] = tags
+    if "tags" in cells:
+        add_tags(parsed, cells["tags"])
     for key in ("is_exchange_office", "is_archived"):
         if key in cells:
             parsed.values[key] = parse_flag(cells[key], ORGANIZATION_LAYOUT.get_title(key))
@@ -95,6 +101,13 @@ def parse_import_only_cells(row_number: int, cells: dict[str, str]) -> ParsedRow
     except ValidationError as error:
         raise describe_invalid_cell(error) from error
     return ParsedRow(row_number, fields.external_id, fields.categories)
+
+
+def add_tags(parsed: ParsedRow, text: str) -> None:
+    if SPREADSHEET_DATE.fullmatch(text):
+        parsed.add_warning(messages.CONVERTED_TO_DATE, text)
+    elif tags := parse_list(text, ";,"):
+        parsed.values["tags"] = tags
 
 
 def add_phones(parsed: ParsedRow, text: str) -> None:
