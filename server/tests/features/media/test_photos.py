@@ -73,3 +73,11 @@ async def test_damaged_exif_is_refused_as_corrupt(user):
     response = await post_media(user, build_photo(exif=damaged_exif))
 
     assert (response.status_code, response.json()["code"]) == (422, "corrupt_file")
+
+
+async def test_heic_without_its_last_tile_is_refused_as_corrupt(user):
+    content = build_photo((256, 256), "HEIF", tile_size=128)
+
+    response = await post_media(user, content[:-10])
+
+    assert (response.status_code, response.json().get("code")) == (422, "corrupt_file")

@@ -46,6 +46,8 @@ def convert_photo(
     try:
         with Image.open(upload.file, formats=INPUT_FORMATS) as source:
             check_limits(source, upload.byte_count)
+            if source.format == "HEIF":
+                check_heif_length(upload)
             # A colour profile describes the pixels, and no longer fits after CMYK or grey.
             icc_profile = source.info.get("icc_profile") if source.mode.startswith("RGB") else None
             image = decode_upright(source, bounds)
@@ -66,6 +68,20 @@ def check_limits(image: Image.Image, byte_count: int) -> None:
         raise PhotoTooLargeError(megabytes=MAX_PHOTO_MEGABYTES)
     if image.width * image.height > MAX_PHOTO_MEGAPIXELS * 1_000_000:
         raise PhotoResolutionError(megapixels=MAX_PHOTO_MEGAPIXELS)
+
+
+def check_heif_length(upload: Upload) -> None:
+    """Refuse a file that ends inside its image data: libheif paints the missing tiles green."""
+    box_end, box_type = 0, b""
+    while box_type != b"mdat" and box_end < upload.byte_count:
+        upload.file.seek(box_end)
+        box_size, box_type = struct.unpack(">I4s", upload.file.read(8))
+        # Size 1 precedes a 64-bit size, and size 0 means the rest of the file.
+        if box_size == 1:
+            (box_size,) = struct.unpack(">Q", upload.file.read(8))
+        box_end = box_end + box_size if box_size else upload.byte_count
+    if box_end > upload.byte_count:
+        raise CorruptFileError
 
 
 def decode_upright(image: Image.Image, bounds: tuple[int, int]) -> Image.Image:
