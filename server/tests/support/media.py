@@ -34,7 +34,9 @@ def build_photo(size=(64, 32), image_format="JPEG", **options):
     return encode_image(draw_image(size), image_format, **options)
 
 
-def build_video(seconds=1, size=(64, 32), rotation=0, metadata=(), has_audio=False, **context):
+def build_video(
+    seconds=1, size=(64, 32), rotation=0, is_mirrored=False, metadata=(), has_audio=False, **context
+):
     """Return an MP4 of `draw_image` at two frames a second. `context` configures its encoder."""
     output = BytesIO()
     with av.open(output, "w", "mp4") as container:
@@ -42,7 +44,7 @@ def build_video(seconds=1, size=(64, 32), rotation=0, metadata=(), has_audio=Fal
         video = container.add_stream("libx264", 2, {"preset": "ultrafast"})
         for name, value in ({"width": size[0], "height": size[1]} | context).items():
             setattr(video.cctx, name, value)
-        video.set_display_rotation(rotation)
+        video.set_display_rotation(rotation, hflip=is_mirrored)
         if has_audio:
             add_silence(container)
         frame = av.VideoFrame.from_image(draw_image(size))

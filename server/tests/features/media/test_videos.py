@@ -82,6 +82,16 @@ async def test_rotation_is_applied_to_the_pixels(user, convert, rotation, red_co
     assert (frame.rotation, find_red_corner(frame.to_image())) == (0, red_corner)
 
 
+@pytest.mark.parametrize(
+    ("rotation", "red_corner"),
+    [(0, "top right"), (90, "bottom right"), (180, "bottom left"), (-90, "top left")],
+)
+async def test_mirroring_is_applied_to_the_pixels(user, convert, rotation, red_corner):
+    item = await convert(build_video(rotation=rotation, is_mirrored=True))
+
+    assert find_red_corner(await download_image(user, item["thumbUrl"])) == red_corner
+
+
 async def test_hdr_video_becomes_8_bit_sdr(user, convert):
     content = build_video(
         pix_fmt="yuv420p10le",

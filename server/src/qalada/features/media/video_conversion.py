@@ -3,6 +3,7 @@
 Only decoded frames reach the output, so it holds none of the source's metadata.
 """
 
+import struct
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -33,12 +34,6 @@ ENCODER_OPTIONS = {"preset": "veryfast", "crf": "23", "maxrate": "4M", "bufsize"
 HDR_TRANSFERS = (ColorTrc.ARIB_STD_B67, ColorTrc.SMPTE2084)
 # About four times slower than plain scaling, so it applies to HDR sources only.
 TONE_MAPPING = ":out_transfer=bt709:out_primaries=bt709:intent=perceptual"
-# By the counterclockwise rotation in degrees.
-ROTATION_FILTERS: dict[int, list[tuple[str, str | None]]] = {
-    90: [("transpose", "cclock")],
-    180: [("hflip", None), ("vflip", None)],
-    270: [("transpose", "clock")],
-}
 FRAME_ATTRIBUTES = ("width", "height", "color_range", "colorspace", "color_trc", "color_primaries")
 
 Frame = TypeVar("Frame", av.VideoFrame, av.AudioFrame)
@@ -143,7 +138,7 @@ def build_filter_graph(frame: av.VideoFrame, stream: av.VideoStream) -> Graph:
         ("fps", str(FRAME_RATE)),
         ("scale", scale + TONE_MAPPING if frame.color_trc in HDR_TRANSFERS else scale),
         ("format", "yuv420p"),
-        *ROTATION_FILTERS.get(frame.rotation % 360, []),
+        *list_orientation_filters(frame),
         ("setsar", "1"),
         # Drops the display matrix and the HDR metadata, which no longer apply.
         ("sidedata", "mode=delete"),
@@ -154,3 +149,23 @@ def build_filter_graph(frame: av.VideoFrame, stream: av.VideoStream) -> Graph:
     graph.link_nodes(buffer, *(graph.add(name, arguments) for name, arguments in filters))
     graph.configure()
     return graph
+
+
+def list_orientation_filters(frame: av.VideoFrame) -> list[tuple[str, str | None]]:
+    """Follow the display matrix; `frame.rotation` reads a mirrored video as an upside-down one."""
+    matrix = frame.side_data.get("DISPLAYMATRIX")
+    if matrix is None:
+        return []
+    # The weights of the stored x and y in the displayed x and y.
+    x_from_x, y_from_x, _, x_from_y, y_from_y, *_ = struct.unpack("9i", bytes(matrix))
+    filters: list[tuple[str, str | None]] = []
+    x_weight, y_weight = x_from_x, y_from_y
+    if abs(y_from_x) > abs(x_from_x):
+        # This direction only swaps the axes.
+        filters.append(("transpose", "cclock_flip"))
+        x_weight, y_weight = x_from_y, y_from_x
+    if x_weight < 0:
+        filters.append(("hflip", None))
+    if y_weight < 0:
+        filters.append(("vflip", None))
+    return filters
