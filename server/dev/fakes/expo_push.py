@@ -27,6 +27,8 @@ class FakeExpoPush:
     # Error codes by push token.
     ticket_errors: dict[str, str] = field(default_factory=dict)
     receipt_errors: dict[str, str] = field(default_factory=dict)
+    # The Expo project of each token that is not the app's.
+    foreign_projects: dict[str, str] = field(default_factory=dict)
     # When set, every request fails with this status.
     failure_status_code: int | None = None
 
@@ -38,6 +40,7 @@ class FakeExpoPush:
         self.messages_by_ticket.clear()
         self.ticket_errors.clear()
         self.receipt_errors.clear()
+        self.foreign_projects.clear()
         self.failure_status_code = None
 
     def handle_request(self, request: httpx.Request) -> httpx.Response:
@@ -45,12 +48,17 @@ class FakeExpoPush:
             return create_error_response(self.failure_status_code)
         body = json.loads(request.content)
         if request.url.path == "/--/api/v2/push/send" and len(body) <= MAX_MESSAGES_PER_REQUEST:
-            return httpx.Response(200, json={"data": [self.create_ticket(item) for item in body]})
+            return self.send_messages(body)
         if request.url.path == "/--/api/v2/push/getReceipts":
             ticket_ids = body["ids"]
             if len(ticket_ids) <= MAX_RECEIPTS_PER_REQUEST:
                 return httpx.Response(200, json={"data": self.create_receipts(ticket_ids)})
         return create_error_response(400)
+
+    def send_messages(self, messages: list[JsonObject]) -> httpx.Response:
+        if len({self.foreign_projects.get(message["to"]) for message in messages}) > 1:
+            return httpx.Response(400, json={"errors": [{"code": "PUSH_TOO_MANY_EXPERIENCE_IDS"}]})
+        return httpx.Response(200, json={"data": [self.create_ticket(item) for item in messages]})
 
     def create_ticket(self, message: JsonObject) -> JsonObject:
         if error := self.ticket_errors.get(message["to"]):

@@ -18,6 +18,7 @@ MAX_RECEIPTS_PER_REQUEST = 1000
 
 DEVICE_NOT_REGISTERED = "DeviceNotRegistered"
 MESSAGE_RATE_EXCEEDED = "MessageRateExceeded"
+MIXED_PROJECTS = "PUSH_TOO_MANY_EXPERIENCE_IDS"
 
 
 @dataclass(frozen=True)
@@ -43,6 +44,8 @@ class PushRequestError(Exception):
     def __init__(self, response: requests.Response | None) -> None:
         super().__init__("no response" if response is None else f"HTTP {response.status_code}")
         self.is_retryable = response is None or response.status_code != HTTPStatus.BAD_REQUEST
+        # One request may hold the tokens of only one Expo project.
+        self.has_mixed_projects = response is not None and MIXED_PROJECTS in response.text
 
 
 class ExpoPush:

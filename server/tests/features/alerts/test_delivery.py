@@ -126,3 +126,15 @@ async def test_more_pushes_than_one_request_holds_all_arrive_once(runtime, fakes
 
     tokens = [message["to"] for message in fakes.expo_push.messages]
     assert (len(tokens), len(set(tokens))) == (150, 150)
+
+
+async def test_token_of_another_expo_project_costs_no_user_a_push(user, runtime, fakes):
+    await subscribe_user(user)
+    fakes.expo_push.foreign_projects[PUSH_TOKEN] = "@example/other"
+    async with runtime.database.begin() as connection:
+        await insert_alerts(connection, alert_count=2)
+
+    await record_quotes_and_push(runtime, {60: "470", 0: "600"})
+
+    tokens = [message["to"] for message in fakes.expo_push.messages]
+    assert (len(tokens), len(set(tokens))) == (3, 3)

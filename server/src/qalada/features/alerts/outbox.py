@@ -31,10 +31,18 @@ logger = structlog.get_logger()
 
 
 async def send_batch(connection: AsyncConnection, runtime: Runtime) -> bool:
-    """Send the oldest due pushes in one request, and return whether more can be sent now."""
+    """Send the oldest due pushes, and return whether more can be sent now."""
     rows = await list_due_rows(connection, runtime.now)
     if not rows:
         return False
+    is_sent = await send_rows(connection, runtime, rows)
+    return is_sent and len(rows) == MAX_MESSAGES_PER_REQUEST
+
+
+async def send_rows(
+    connection: AsyncConnection, runtime: Runtime, rows: Sequence[OutboxRow]
+) -> bool:
+    """Send `rows`, then delete or postpone each. Return False if a request failed."""
     recipients = [row for row in rows if row.push_token]
     pushes = [
         Push(row.push_token, row.title, row.body, CHANNEL_ID, {"symbol": row.symbol.value})
@@ -43,6 +51,10 @@ async def send_batch(connection: AsyncConnection, runtime: Runtime) -> bool:
     try:
         tickets = await runtime.integrations.expo_push.send_pushes(pushes)
     except PushRequestError as error:
+        if error.has_mixed_projects and len(rows) > 1:
+            # Halving isolates a token from a build of another project.
+            halves = rows[: len(rows) // 2], rows[len(rows) // 2 :]
+            return all([await send_rows(connection, runtime, half) for half in halves])
         logger.warning("push_request_failed", reason=str(error), retryable=error.is_retryable)
         if error.is_retryable:
             await postpone_rows(connection, rows, runtime.now)
@@ -63,7 +75,7 @@ async def send_batch(connection: AsyncConnection, runtime: Runtime) -> bool:
     if throttled:
         await postpone_rows(connection, throttled, runtime.now)
     await delete_rows(connection, {row.id for row in rows} - {row.id for row in throttled})
-    return len(rows) == MAX_MESSAGES_PER_REQUEST
+    return True
 
 
 async def list_due_rows(connection: AsyncConnection, now: datetime) -> Sequence[OutboxRow]:
