@@ -1,12 +1,10 @@
 """A command that cannot start says why, without a traceback."""
 
 import asyncio
-from uuid import uuid4
 
 import pytest
 from typer.testing import CliRunner
 
-from dev.database import execute_on_server, replace_database_name
 from qalada.cli import app as cli
 from qalada.core.settings import Settings
 from scripts.processes import find_free_port
@@ -17,19 +15,6 @@ from scripts.services import run_services
 def environment(database, tmp_path_factory):
     with run_services(database.url, tmp_path_factory.mktemp("media")) as services:
         yield services.environment
-
-
-@pytest.fixture
-async def create_empty_database(database):
-    name = f"qalada_temporary_{uuid4().hex}"
-
-    async def create(encoding):
-        statement = f"CREATE DATABASE {name} TEMPLATE template0 ENCODING {encoding} LOCALE 'C'"
-        await execute_on_server(database.url, statement)
-        return replace_database_name(database.url, name)
-
-    yield create
-    await execute_on_server(database.url, f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
 
 
 async def get_failure_message(environment, *arguments):

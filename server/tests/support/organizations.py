@@ -1,6 +1,3 @@
-from sqlalchemy import insert
-
-from qalada.models.category import Category
 from tests.support.responses import get_json
 
 ROUND_THE_CLOCK = [{"day": day, "open": "00:00", "close": "24:00"} for day in range(7)]
@@ -24,15 +21,8 @@ async def update_organization(editor, organization, **changes):
 
 
 async def create_category(editor, **fields):
-    category = {"nameRu": "Аптеки", "nameKk": fields.get("nameRu", "Дәріханалар")} | fields
+    category = {"nameRu": "Аптеки", "nameKk": "Дәріханалар"} | fields
     return get_json(await editor.post("/editor/categories", json=category))
-
-
-async def insert_category(runtime, name, parent_id=None):
-    """Store a category without the API's check for a duplicate name, and return its ID."""
-    statement = insert(Category).values(name_ru=name, name_kk=name, parent_id=parent_id)
-    async with runtime.database.begin() as connection:
-        return str(await connection.scalar(statement.returning(Category.id)))
 
 
 async def post_review(author, organization, stars=5, text=""):

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.imports import build_csv, build_row, get_organizations, import_file
-from tests.support.organizations import create_category, create_organization, insert_category
+from tests.support.organizations import create_category, create_organization
 from tests.support.responses import get_item_values, get_json
 
 
@@ -11,8 +11,8 @@ def import_rows(editor, runtime):
 
 
 @pytest.fixture
-async def duplicate_ids(runtime):
-    return [await insert_category(runtime, "Еда"), await insert_category(runtime, "Еда")]
+async def duplicate_ids(editor):
+    return [(await create_category(editor, nameRu="Еда"))["id"] for _ in range(2)]
 
 
 async def get_category_names(editor):
@@ -50,15 +50,13 @@ async def test_ambiguous_category_rejects_its_row(import_rows, editor, duplicate
 
 
 @pytest.mark.parametrize("index", [0, 1])
-async def test_child_is_found_under_either_duplicate(
-    import_rows, editor, runtime, duplicate_ids, index
-):
-    child_id = await insert_category(runtime, "Кафе", duplicate_ids[index])
+async def test_child_is_found_under_either_duplicate(import_rows, editor, duplicate_ids, index):
+    child = await create_category(editor, nameRu="Кафе", parentId=duplicate_ids[index])
 
     await import_rows(build_row(categories="Еда > Кафе"))
 
     [organization] = await get_organizations(editor)
-    assert organization["categoryIds"] == [child_id]
+    assert organization["categoryIds"] == [child["id"]]
 
 
 @pytest.mark.parametrize("index", [0, 1])

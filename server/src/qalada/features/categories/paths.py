@@ -16,7 +16,7 @@ from qalada.models.category import Category
 
 # Names from the root down, such as ("Здоровье", "Аптеки").
 CategoryPath = tuple[str, ...]
-# By parent and normalized name. Siblings stored before names were unique may share a key.
+# By parent and normalized name. Siblings may share a name.
 NameIndex = dict[tuple[UUID | None, str], list[UUID]]
 
 

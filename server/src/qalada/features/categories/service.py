@@ -1,26 +1,19 @@
 from uuid import UUID
 
-from pydantic.alias_generators import to_camel
 from sqlalchemy import delete, exists, insert, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import InvalidFieldsError, NotFoundError
 from qalada.core.pagination import Page
-from qalada.core.text import normalize_text
 from qalada.core.versioning import lock_version
-from qalada.features.categories.errors import (
-    CYCLIC_PARENT,
-    DUPLICATE_NAME,
-    UNKNOWN_PARENT,
-    CategoryInUseError,
-)
+from qalada.features.categories.errors import CYCLIC_PARENT, UNKNOWN_PARENT, CategoryInUseError
 from qalada.features.categories.schemas import (
     CategoryCreate,
     CategoryItem,
     CategoryUpdate,
     EditorCategory,
 )
-from qalada.features.categories.tree import CategoryTree, load_category_tree
+from qalada.features.categories.tree import load_category_tree
 from qalada.features.organizations.locking import lock_directory
 from qalada.features.organizations.storage import load_record_batches, write_organizations
 from qalada.models.category import Category
@@ -53,9 +46,7 @@ async def get_category(connection: AsyncConnection, category_id: UUID) -> Editor
 
 async def create_category(connection: AsyncConnection, category: CategoryCreate) -> EditorCategory:
     await lock_directory(connection)
-    tree = await load_category_tree(connection)
-    check_parent(tree, category.parent_id, category_id=None)
-    check_names(tree, category, category_id=None)
+    await check_parent(connection, category.parent_id, category_id=None)
     result = await connection.execute(
         insert(Category).values(category.model_dump()).returning(Category.id)
     )
@@ -67,9 +58,7 @@ async def update_category(
 ) -> EditorCategory:
     await lock_directory(connection)
     await lock_version(connection, Category.version, category_id, category.version)
-    tree = await load_category_tree(connection)
-    check_parent(tree, category.parent_id, category_id)
-    check_names(tree, category, category_id)
+    await check_parent(connection, category.parent_id, category_id)
     # An editor who saves the form has seen both names, which may rightly be equal.
     changes = category.model_dump() | {"needs_translation": False, "version": category.version + 1}
     await connection.execute(update(Category).where(Category.id == category_id).values(changes))
@@ -90,23 +79,13 @@ async def delete_category(connection: AsyncConnection, category_id: UUID) -> Non
         raise NotFoundError
 
 
-def check_parent(tree: CategoryTree, parent_id: UUID | None, category_id: UUID | None) -> None:
+async def check_parent(
+    connection: AsyncConnection, parent_id: UUID | None, category_id: UUID | None
+) -> None:
     if parent_id is None:
         return
+    tree = await load_category_tree(connection)
     if parent_id not in tree.paths:
         raise InvalidFieldsError({"parentId": UNKNOWN_PARENT})
     if any(ancestor.id == category_id for ancestor in tree.paths[parent_id]):
         raise InvalidFieldsError({"parentId": CYCLIC_PARENT})
-
-
-def check_names(tree: CategoryTree, category: CategoryCreate, category_id: UUID | None) -> None:
-    """Refuse a name that a sibling has, unless `category_id` already shares it with that one."""
-    siblings = [item for item in tree.categories.values() if item.parent_id == category.parent_id]
-    fields = {}
-    for field in ("name_ru", "name_kk"):
-        name = normalize_text(getattr(category, field))
-        matches = [item for item in siblings if normalize_text(getattr(item, field)) == name]
-        if matches and all(item.id != category_id for item in matches):
-            fields[to_camel(field)] = DUPLICATE_NAME.format(name=getattr(matches[0], field))
-    if fields:
-        raise InvalidFieldsError(fields)

@@ -9,10 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from qalada.core.errors import InvalidFieldsError, NotFoundError
 from qalada.core.language import Message
 from qalada.core.pagination import Page
-from qalada.core.positions import check_position_fields
 from qalada.core.versioning import lock_version
 from qalada.features.covers.rules import resolve_cover_urls
-from qalada.features.events.rules import get_day_end, get_position, validate_event
+from qalada.features.events.rules import get_day_end, validate_event
 from qalada.features.events.schemas import (
     EditorEvent,
     EditorEventQuery,
@@ -55,8 +54,6 @@ async def create_event(
     connection: AsyncConnection, runtime: Runtime, event: EventCreate, author_id: UUID
 ) -> EditorEvent:
     validate_event(event)
-    if position := get_position(event):
-        check_position_fields(runtime.settings, position)
     await lock_organization(connection, event.organization_id)
     values = build_column_values(runtime, event)
     result = await connection.execute(
@@ -71,9 +68,6 @@ async def update_event(
     validate_event(event)
     await lock_organization(connection, event.organization_id)
     await lock_version(connection, Event.version, event_id, event.version)
-    if position := get_position(event):
-        stored = await get_event(connection, runtime, event_id)
-        check_position_fields(runtime.settings, position, get_position(stored))
     values = build_column_values(runtime, event)
     await connection.execute(
         update(Event).where(Event.id == event_id).values(**values, version=event.version + 1)

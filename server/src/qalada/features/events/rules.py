@@ -3,9 +3,8 @@ from datetime import datetime, time, timedelta, tzinfo
 
 from qalada.core.errors import InvalidFieldsError
 from qalada.core.language import Message
-from qalada.core.positions import Position
 from qalada.core.validation_messages import INCOMPLETE_POSITION
-from qalada.features.events.schemas import EditorEvent, EventCreate, EventPeriod
+from qalada.features.events.schemas import EventCreate, EventPeriod
 
 END_BEFORE_START = Message(
     ru="Окончание должно быть позже начала.",
@@ -34,10 +33,6 @@ def get_period_bounds(
             today = get_day_start(now, city_timezone)
             saturday = today + timedelta(days=SATURDAY - today.weekday())
             return max(now, saturday), saturday + timedelta(days=2)
-
-
-def get_position(event: EventCreate | EditorEvent) -> Position | None:
-    return None if event.lat is None or event.lng is None else (event.lat, event.lng)
 
 
 def validate_event(event: EventCreate) -> None:

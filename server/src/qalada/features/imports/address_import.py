@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import FieldValueError
-from qalada.core.positions import check_position
 from qalada.core.settings import DatabaseSettings
 from qalada.core.validation_messages import INCOMPLETE_POSITION, MESSAGES_BY_ERROR_TYPE, REQUIRED
 from qalada.features.geocoding.service import AddressRecord, store_addresses
@@ -17,6 +16,7 @@ from qalada.features.imports.cells import (
     restore_integer,
 )
 from qalada.features.imports.columns import ADDRESS_LAYOUT
+from qalada.features.imports.positions import check_position
 from qalada.features.imports.report import BatchResult, Outcome
 from qalada.features.imports.tables import TableRow
 

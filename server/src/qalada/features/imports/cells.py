@@ -4,9 +4,9 @@ import re
 
 from qalada.core.errors import FieldValueError
 from qalada.core.language import Message
-from qalada.core.positions import Position
 from qalada.core.validation_messages import INCOMPLETE_POSITION
 from qalada.features.imports import messages
+from qalada.features.imports.positions import Position
 
 # A spreadsheet that expects another delimiter starts a new cell after any of these characters.
 FORMULA_START = re.compile(r"""(^|[;,\t\r\n])(?=['"]*[=+\-@])""")

@@ -8,7 +8,6 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from qalada.core.errors import FieldValueError
-from qalada.core.positions import check_position
 from qalada.core.settings import DatabaseSettings
 from qalada.core.text import normalize_text
 from qalada.core.validation_messages import REQUIRED
@@ -20,6 +19,7 @@ from qalada.features.geocoding.service import Geocoder
 from qalada.features.imports import messages
 from qalada.features.imports.columns import ORGANIZATION_LAYOUT
 from qalada.features.imports.matching import RowRegistry, load_stored_organizations
+from qalada.features.imports.positions import check_position
 from qalada.features.imports.report import BatchResult, Outcome
 from qalada.features.imports.rules import ParsedRow, describe_invalid_cell, parse_organization_row
 from qalada.features.imports.tables import TableRow

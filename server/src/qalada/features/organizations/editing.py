@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 from qalada.core.errors import NotFoundError
 from qalada.core.keyset import fetch_keyset_rows
 from qalada.core.pagination import Page, create_page
-from qalada.core.positions import check_position_fields
 from qalada.core.versioning import lock_version
 from qalada.features.organizations.errors import OrganizationInUseError
 from qalada.features.organizations.indexing import OrganizationRecord
@@ -73,7 +72,6 @@ async def get_organization(
 async def create_organization(
     connection: AsyncConnection, runtime: Runtime, organization: OrganizationCreate
 ) -> EditorOrganization:
-    check_position_fields(runtime.settings, (organization.lat, organization.lng))
     record = OrganizationRecord(**dict(organization))
     await write_organizations(connection, [record], runtime.now)
     return await get_organization(connection, runtime, record.id)
@@ -88,9 +86,6 @@ async def update_organization(
     await lock_directory(connection)
     await lock_version(connection, Organization.version, organization_id, organization.version)
     stored = await get_organization(connection, runtime, organization_id)
-    check_position_fields(
-        runtime.settings, (organization.lat, organization.lng), (stored.lat, stored.lng)
-    )
     values = {name: value for name, value in organization if name != "version"}
     record = OrganizationRecord(id=organization_id, external_id=stored.external_id, **values)
     await write_organizations(connection, [record], runtime.now)
