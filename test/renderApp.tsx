@@ -1,4 +1,4 @@
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -67,7 +67,7 @@ export async function renderApp(options: RenderOptions = {}) {
 
   closeRunningApp = async () => {
     closeRunningApp = undefined;
-    cleanup();
+    await cleanupAsync();
     await closeStore();
   };
 
