@@ -51,3 +51,13 @@ test('an abort by the caller is not a timeout', async () => {
 
   expect(await result).toEqual({ error: { status: 'unknown' } });
 });
+
+test('progress after the end of the request starts no timer', async () => {
+  const { request, result, caller } = await startUpload();
+  caller.abort();
+  await result;
+
+  request.onUploadProgress({ progress: 1 });
+
+  expect(jest.getTimerCount()).toBe(0);
+});

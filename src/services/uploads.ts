@@ -46,6 +46,7 @@ export async function sendMultipart<Data>(
   if (signal.aborted) abortRequest();
   signal.addEventListener('abort', abortRequest);
   let timer = setTimeout(abortRequest, httpClient.defaults.timeout);
+  let hasEnded = false;
 
   const { data, error } = await baseQuery({
     ...config,
@@ -54,11 +55,14 @@ export async function sendMultipart<Data>(
     timeout: 0,
     signal: controller.signal,
     onUploadProgress({ progress = 0 }) {
+      // axios throttles these events, so the last one can arrive after the response.
+      if (hasEnded) return;
       clearTimeout(timer);
       timer = setTimeout(abortRequest, httpClient.defaults.timeout);
       onProgress?.(progress);
     },
   });
+  hasEnded = true;
   clearTimeout(timer);
 
   if (!error) return { data: data as Data };
