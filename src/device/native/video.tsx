@@ -1,16 +1,25 @@
-import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 
 import type { VideoAdapter, VideoPlayerProps } from '../video';
 
 function Player({ uri, autoPlay, onError, ...viewProps }: VideoPlayerProps): ReactNode {
-  const player = useVideoPlayer(uri, (createdPlayer) => {
+  // A refetch renews a signed URL, and the hook would restart the video for each new source.
+  const [initialUri] = useState(uri);
+  const player = useVideoPlayer(initialUri, (createdPlayer) => {
     if (autoPlay) createdPlayer.play();
   });
-  useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error') onError?.();
-  });
+
+  const reportError = useEffectEvent(() => onError?.());
+  useEffect(() => {
+    // Loading starts during the render, so it can fail before the listener is added.
+    if (player.status === 'error') reportError();
+    const subscription = player.addListener('statusChange', ({ status }) => {
+      if (status === 'error') reportError();
+    });
+    return () => subscription.remove();
+  }, [player]);
+
   // Android's default SurfaceView ignores the transforms and clipping of a pager.
   return <VideoView {...viewProps} player={player} nativeControls surfaceType="textureView" />;
 }
