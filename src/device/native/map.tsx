@@ -111,6 +111,8 @@ function Marker({
       ref={googleMarker}
       coordinate={toLatLng(position)}
       anchor={CENTER_ANCHOR}
+      // These stop at the wrapper view. Of a marker's texts only `title` and `description` reach
+      // Google's marker, and either makes each press open an info window over the map.
       accessibilityRole="button"
       accessibilityLabel={label}
       zIndex={isRaised ? 1 : 0}
