@@ -1,3 +1,4 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
@@ -14,6 +15,11 @@ export async function enterText(label: string | RegExp, text: string) {
 
 export async function pullToRefresh() {
   await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+}
+
+/** Closes the open sheet, as a swipe down does. */
+export async function dismissSheet() {
+  await act(async () => screen.UNSAFE_getByType(BottomSheetModal).props.onDismiss());
 }
 
 /** Fills in the sign-in screens; `getCode` is called after the code was requested. */

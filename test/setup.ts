@@ -8,6 +8,7 @@ jest.mock('react-native-keyboard-controller', () =>
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+  ...jest.requireActual('./bottomSheetMock'),
 }));
 
 configure({ asyncUtilTimeout: 15_000 });

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -7,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastHost } from '@/components/layout/ToastHost';
+import { SheetProvider } from '@/components/ui/SheetProvider';
 import { useBackgroundTasks } from '@/hooks/background';
 import { useTheme } from '@/hooks/useTheme';
 import { LanguageProvider } from '@/providers/LanguageProvider';
@@ -26,9 +26,9 @@ export default function RootLayout(): ReactNode {
         <LanguageProvider>
           <ThemeProvider>
             <SignInProvider>
-              <BottomSheetModalProvider>
+              <SheetProvider>
                 <RootNavigator />
-              </BottomSheetModalProvider>
+              </SheetProvider>
               <BackgroundTasks />
               <ToastHost />
             </SignInProvider>

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { uploadQueued } from '@/store/uploadQueue';
-import { completeSignIn, enterText, press, pullToRefresh } from '@test/actions';
+import { completeSignIn, dismissSheet, enterText, press, pullToRefresh } from '@test/actions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import { buildOrganization, buildOrganizationDetail } from '@test/factories/organizations';
 import { buildReview } from '@test/factories/reviews';
@@ -170,6 +170,7 @@ describe('leaving the account', () => {
     await press(/Мои отзывы/);
     await press('Изменить отзыв');
     await enterText('Текст отзыва', 'Мой черновик');
+    await dismissSheet();
     await press('Назад');
     await signOut();
     return app;

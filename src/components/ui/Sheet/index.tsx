@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme';
 
+import { useHiddenBackground } from '../SheetProvider';
 import { Text } from '../Text';
 
 export const InsideSheetContext = createContext(false);
@@ -41,6 +42,7 @@ function PresentedSheet({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  useHiddenBackground();
 
   useEffect(() => {
     const sheet = modal.current;

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import { render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { SheetProvider } from '../SheetProvider';
+
+import { Sheet } from '.';
+
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: jest.fn(),
+}));
+jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
+
+const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+beforeEach(() => useIsFocused.mockReturnValue(true));
+
+function buildScreen(openTitles: string[]) {
+  return (
+    <SafeAreaInsetsContext value={INSETS}>
+      <SheetProvider>
+        <Text>Screen</Text>
+        {['First', 'Second'].map((title) => (
+          <Sheet
+            key={title}
+            title={title}
+            isOpen={openTitles.includes(title)}
+            onClose={jest.fn()}
+          />
+        ))}
+      </SheetProvider>
+    </SafeAreaInsetsContext>
+  );
+}
+
+// Queries skip the elements that a screen reader cannot reach.
+describe('a screen reader', () => {
+  test('it reaches an open sheet but not the screen behind it', () => {
+    render(buildScreen(['First']));
+
+    expect(screen.getByText('First')).toBeOnTheScreen();
+    expect(screen.queryByText('Screen')).toBeNull();
+  });
+
+  test('it reaches the screen again after the sheet closes', () => {
+    render(buildScreen(['First']));
+
+    screen.rerender(buildScreen([]));
+
+    expect(screen.getByText('Screen')).toBeOnTheScreen();
+  });
+
+  test('it does not reach the screen while one of two sheets remains', () => {
+    render(buildScreen(['First', 'Second']));
+
+    screen.rerender(buildScreen(['Second']));
+
+    expect(screen.queryByText('Screen')).toBeNull();
+  });
+
+  test('it reaches the navigator while another screen covers the owner of the sheet', () => {
+    render(buildScreen(['First']));
+    useIsFocused.mockReturnValue(false);
+
+    screen.rerender(buildScreen(['First']));
+
+    expect(screen.getByText('Screen')).toBeOnTheScreen();
+  });
+});
