@@ -2,10 +2,15 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-/** Waits for the control with this role and name, and presses it. */
+/** Waits for the control with this role and name, presses it and awaits its handler. */
 export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
+}
+
+/** Presses a button whose handler cannot finish until the test continues. */
+export async function pressWithoutAwaiting(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function enterText(label: string | RegExp, text: string) {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { completeSignIn, enterText, press } from '@test/actions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
+import { holdResponse } from '@test/heldResponse';
 import { setUpMemoryServer } from '@test/memoryServer';
 import { renderApp } from '@test/renderApp';
 
@@ -83,4 +84,54 @@ test('offline, no code is requested and a message says why', async () => {
 
   expect(await screen.findByText(/Это действие станет доступно/)).toBeOnTheScreen();
   expect(server.getRequests('POST /auth/codes')).toEqual([]);
+});
+
+describe('a response that arrives after the user has gone back', () => {
+  async function openSignIn(session = buildSession()) {
+    acceptSignIn(server, session);
+    const app = await renderApp({ url: '/profile' });
+    await press('Войти по почте');
+    return app;
+  }
+
+  test('a sent code does not open the code screen', async () => {
+    const { httpClient } = await openSignIn();
+    const deliverResponse = holdResponse(httpClient, 'POST /auth/codes');
+    await enterText('Электронная почта', 'user@example.com');
+    await press('Получить код');
+    await press('Назад');
+
+    await deliverResponse();
+
+    expect(screen.getByText('Войти по почте')).toBeOnTheScreen();
+  });
+
+  test('an accepted code does not sign in', async () => {
+    const { httpClient, store } = await openSignIn();
+    const deliverResponse = holdResponse(httpClient, 'POST /auth/sessions');
+    await completeSignIn();
+    await press('Назад');
+
+    await deliverResponse();
+
+    expect(store.getState().session.user).toBeNull();
+    expect(screen.getByLabelText('Электронная почта')).toBeOnTheScreen();
+  });
+
+  test('a saved name closes no other screen', async () => {
+    const { httpClient } = await openSignIn(buildSession({ displayName: '' }));
+    server.setReply('PATCH /me', buildSession({ displayName: 'Дана' }).user);
+    server.setRows('/me/reviews', []);
+    const deliverResponse = holdResponse(httpClient, 'PATCH /me');
+    await completeSignIn();
+    await enterText('Имя', 'Дана');
+    await press('Продолжить');
+    await press('Назад');
+    await press('Назад');
+    await press(/Мои отзывы/);
+
+    await deliverResponse();
+
+    expect(screen.getByRole('heading', { name: 'Мои отзывы' })).toBeOnTheScreen();
+  });
 });
