@@ -148,6 +148,39 @@ describe('my alerts', () => {
     expect(device.notifications.permission).toBe('undetermined');
   });
 
+  describe('a switch that meets a 401', () => {
+    const UPDATE = 'PUT /alerts/alert-1';
+    const findToggle = () => screen.findByLabelText('USD/KZT, От 1% за час');
+
+    beforeEach(async () => {
+      server.setRows('/me/alerts', [buildAlert()]);
+      server.setReply(UPDATE, buildAlert({ enabled: false }));
+      await renderApp({ url: '/my/alerts', session });
+    });
+
+    async function switchOffAndSignIn() {
+      const toggle = await findToggle();
+      await signInAfterRejection(server, async () => void fireEvent(toggle, 'valueChange', false));
+    }
+
+    test('it is sent again after the sign-in', async () => {
+      await switchOffAndSignIn();
+
+      expect((await server.waitForRequest(UPDATE, 2)).body.enabled).toBe(false);
+      expect(await findToggle()).not.toBeChecked();
+    });
+
+    test('it is not sent for another account', async () => {
+      await findToggle();
+      acceptSignIn(server, buildSession({ id: 'user-3' }));
+
+      await switchOffAndSignIn();
+
+      await waitFor(async () => expect(await findToggle()).toBeChecked());
+      expect(server.getRequests(UPDATE)).toHaveLength(1);
+    });
+  });
+
   test('moving an alert to a window in use warns of the replacement', async () => {
     server.setRows('/me/alerts', [
       buildAlert(),

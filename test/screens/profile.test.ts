@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { uploadQueued } from '@/store/uploadQueue';
-import { completeSignIn, dismissSheet, enterText, press, pullToRefresh } from '@test/actions';
+import {
+  completeSignIn,
+  dismissSheet,
+  enterText,
+  press,
+  pressWithoutAwaiting,
+  pullToRefresh,
+  signInAfterRejection,
+} from '@test/actions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import { buildOrganization, buildOrganizationDetail } from '@test/factories/organizations';
 import { buildReview } from '@test/factories/reviews';
@@ -153,6 +161,16 @@ describe('the lists', () => {
     await renderApp({ url: '/my/blocks', session });
 
     await press('Разблокировать');
+
+    expect(await screen.findByText('Вы никого не блокировали')).toBeOnTheScreen();
+  });
+
+  test('an unblocking that meets a 401 is completed after the sign-in', async () => {
+    server.setRows('/me/blocks', [{ id: 'user-2', userId: 'user-2', displayName: 'Данияр' }]);
+    await renderApp({ url: '/my/blocks', session });
+    await screen.findByText('Данияр');
+
+    await signInAfterRejection(server, () => pressWithoutAwaiting('Разблокировать'));
 
     expect(await screen.findByText('Вы никого не блокировали')).toBeOnTheScreen();
   });
