@@ -1,6 +1,8 @@
+import { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { Keyboard, Text } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { SheetProvider } from '../SheetProvider';
@@ -67,5 +69,27 @@ describe('a screen reader', () => {
     screen.rerender(buildScreen(['First']));
 
     expect(screen.getByText('Screen')).toBeOnTheScreen();
+  });
+});
+
+describe('a tap outside the sheet', () => {
+  function renderBackdrop(keyboardState: { isVisible: boolean }) {
+    useKeyboardState.mockImplementation((select) => select(keyboardState));
+    render(buildScreen(['First']));
+    return screen.UNSAFE_getByType(BottomSheetBackdrop).props;
+  }
+
+  test('without a keyboard it closes the sheet', () => {
+    expect(renderBackdrop({ isVisible: false }).pressBehavior).toBe('close');
+  });
+
+  test('with a keyboard it closes only the keyboard', () => {
+    const { pressBehavior, onPress } = renderBackdrop({ isVisible: true });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    onPress?.();
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+    expect(pressBehavior).toBe(0);
   });
 });

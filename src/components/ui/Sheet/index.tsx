@@ -9,6 +9,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles } from '@/hooks/useTheme';
@@ -16,6 +17,9 @@ import { radii, spacing, type Theme } from '@/theme';
 
 import { useHiddenBackground } from '../SheetProvider';
 import { Text } from '../Text';
+
+/** A sheet has one snap point. */
+const OPEN_INDEX = 0;
 
 export const InsideSheetContext = createContext(false);
 
@@ -113,13 +117,17 @@ function Handle(): ReactNode {
   return <View style={styles.handle} />;
 }
 
+/** With the keyboard open, a tap closes only the keyboard, so that the typed text stays. */
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <BottomSheetBackdrop
       {...props}
-      appearsOnIndex={0}
+      appearsOnIndex={OPEN_INDEX}
       disappearsOnIndex={-1}
+      pressBehavior={isKeyboardVisible ? OPEN_INDEX : 'close'}
+      onPress={() => Keyboard.dismiss()}
       accessibilityLabel={t('common.close')}
       // An empty hint would be replaced by an English one.
       accessibilityHint={t('common.close')}
