@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, press } from '@test/actions';
+import { dismissSheet, enterText, press, pressWithoutAwaiting } from '@test/actions';
 import { openEditor } from '@test/editorActions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import {
@@ -9,6 +9,7 @@ import {
   buildModeratedReview,
   EDITOR_SESSION,
 } from '@test/factories/editorContent';
+import { holdResponse } from '@test/heldResponse';
 import { setUpMemoryServer } from '@test/memoryServer';
 import { renderApp } from '@test/renderApp';
 
@@ -88,6 +89,26 @@ describe('moderation', () => {
     await press('Отклонить с этой причиной');
 
     await screen.findByText('Попробуйте ещё раз чуть позже.');
+    expect(screen.getByDisplayValue('Чужое фото')).toBeOnTheScreen();
+  });
+
+  test("a slow rejection does not close the next item's sheet", async () => {
+    const items = [
+      buildModeratedMedia(),
+      buildModeratedMedia({ id: 'media-2', status: 'approved' }),
+    ];
+    server.setRows('/editor/moderation/media', items);
+    const { httpClient } = await openEditor('/moderation');
+    const deliverResponse = holdResponse(httpClient, MEDIA_DECISION);
+    await press('Отклонить');
+    await press('Реклама');
+    await pressWithoutAwaiting('Отклонить с этой причиной');
+    await dismissSheet();
+    await press('Снять');
+    await enterText('Причина', 'Чужое фото');
+
+    await deliverResponse();
+
     expect(screen.getByDisplayValue('Чужое фото')).toBeOnTheScreen();
   });
 

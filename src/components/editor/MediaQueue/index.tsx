@@ -35,6 +35,11 @@ export function MediaQueue({
   const hasConvertingItem = query.data?.some((item) => item.isConverting) ?? false;
   if (hasConvertingItem !== isPolling) setIsPolling(hasConvertingItem);
 
+  // A slow rejection can end when the editor is already typing the next item's reason.
+  function closeRejection({ id }: ModeratedMedia): void {
+    setItemToReject((openItem) => (openItem?.id === id ? undefined : openItem));
+  }
+
   return (
     <>
       <QueryList
@@ -72,7 +77,7 @@ export function MediaQueue({
         }
       />
       {itemToReject && (
-        <RejectionSheet item={itemToReject} onClose={() => setItemToReject(undefined)} />
+        <RejectionSheet item={itemToReject} onClose={() => closeRejection(itemToReject)} />
       )}
     </>
   );
