@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
-import { enterText, press } from '@test/actions';
+import { enterText, press, pressWithoutAwaiting } from '@test/actions';
 import { openEditor } from '@test/editorActions';
 import { acceptSignIn } from '@test/factories/account';
 import {
@@ -9,6 +10,7 @@ import {
   buildEditorSummary,
   EDITOR_SESSION,
 } from '@test/factories/editorContent';
+import { holdResponse } from '@test/heldResponse';
 import { setUpMemoryServer } from '@test/memoryServer';
 
 const server = setUpMemoryServer();
@@ -112,17 +114,41 @@ describe('the news form', () => {
     const { httpClient } = await openEditor('/news');
     await press(/Открылся новый мост/);
     await screen.findByLabelText('Заголовок');
-    let releaseRequest;
-    const released = new Promise((resolve) => (releaseRequest = resolve));
-    httpClient.interceptors.request.use((config) => released.then(() => config));
-    fireEvent.press(screen.getByRole('button', { name: 'Сохранить' }));
+    const deliverResponse = holdResponse(httpClient, 'PUT /editor/news/article-1');
+    await pressWithoutAwaiting('Сохранить');
     await act(async () => router.back());
     await press('Написать новость');
 
-    releaseRequest();
+    await deliverResponse();
 
     await screen.findByText('Сохранено');
     expect(screen.getByText('Создание новости')).toBeOnTheScreen();
+  });
+
+  test('the form takes no input during a save, which would discard it', async () => {
+    await openEditor('/news/article-1');
+    await screen.findByLabelText('Заголовок');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+    server.fault = 'delay';
+    await pressWithoutAwaiting('Сохранить');
+    await server.waitForRequest('PUT /editor/news/article-1');
+
+    await press('Казахстан', 'tab');
+
+    expect(screen.getByRole('tab', { name: 'Казахстан' })).not.toBeSelected();
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('the form takes input again after a failed save', async () => {
+    await openEditor('/news/article-1');
+    await screen.findByLabelText('Заголовок');
+    server.fault = 'fail';
+    await press('Сохранить');
+    await screen.findByText('Попробуйте ещё раз чуть позже.');
+
+    await press('Казахстан', 'tab');
+
+    expect(screen.getByRole('tab', { name: 'Казахстан' })).toBeSelected();
   });
 
   test('deleting needs a confirmation', async () => {

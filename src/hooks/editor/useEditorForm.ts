@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { draftRemoved } from '@/store/drafts';
 import { useAppDispatch } from '@/store/hooks';
@@ -68,6 +69,8 @@ export function useEditorForm<Values extends FieldValues, Intent = void>({
 
   function submit(intent: Intent, successMessage: string = t('common.saved')): Promise<void> {
     return form.handleSubmit(async (values) => {
+      // Text typed during the request would be discarded with the draft.
+      Keyboard.dismiss();
       const result = await runWrite(() => save(values, baseVersion, intent), {
         successMessage,
         showError(error) {

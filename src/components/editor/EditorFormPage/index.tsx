@@ -1,11 +1,13 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FormPage } from '@/components/layout/FormPage';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Notice } from '@/components/ui/Notice';
 import type { EditorFormControls } from '@/hooks/editor/useEditorForm';
+import { spacing } from '@/theme';
 
 interface Props extends PropsWithChildren {
   editor: EditorFormControls;
@@ -38,7 +40,9 @@ export function EditorFormPage({ editor, footer, deletion, children }: Props): R
       {draft.isRestored && !draft.hasConflict && (
         <Notice icon="time-outline" text={t('editor.draft.restored')} action={discardAction} />
       )}
-      {children}
+      <View collapsable={false} style={[styles.fields, editor.isSubmitting && styles.locked]}>
+        {children}
+      </View>
       <ConfirmSheet
         isOpen={confirmation === 'discard'}
         onClose={() => setConfirmation(undefined)}
@@ -69,3 +73,9 @@ export function EditorFormPage({ editor, footer, deletion, children }: Props): R
     </FormPage>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  // A change made during the save would be discarded with the draft.
+  locked: { pointerEvents: 'none' },
+});
