@@ -40,3 +40,29 @@ test('a chosen video is sent for review', async ({ app, page }) => {
 
   await expect(page.getByRole('button', { name: /Фонтан вечером.*На проверке/ })).toBeVisible();
 });
+
+test('a caption of many lines leaves most of the screen to the photo', async ({ app, page }) => {
+  const { items } = (await app.api.guest.get('/media')).data;
+  const item = { ...items.find(({ type }) => type === 'photo'), caption: 'Стих\n'.repeat(60) };
+  await app.overrideResponse(/^\/media$/, { items: [item] });
+
+  await app.open(`/media/viewer?id=${item.id}`);
+
+  const author = page.getByText(item.authorName);
+  await expect(author).toBeVisible();
+  expect((await author.boundingBox()).y).toBeGreaterThan(page.viewportSize().height / 2);
+});
+
+test('the upload prompt grows with large text on a narrow phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open('/media/upload', USER_EMAIL);
+  const limits = page.getByText(/100\sМБ/);
+  const prompt = page.getByRole('button').filter({ has: limits });
+  await expect(prompt).toBeVisible();
+
+  // The preview has no font scale. 1.6 is the limit that `Text` sets.
+  await page.addStyleTag({ content: '[dir="auto"] { zoom: 1.6 }' });
+
+  const [promptBox, limitsBox] = [await prompt.boundingBox(), await limits.boundingBox()];
+  expect(limitsBox.y + limitsBox.height).toBeLessThan(promptBox.y + promptBox.height);
+});

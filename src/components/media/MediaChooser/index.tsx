@@ -15,6 +15,8 @@ import { useStyles, useTheme } from '@/hooks/useTheme';
 import { radii, spacing, type Theme } from '@/theme';
 import { MAX_PHOTO_MEGABYTES, MAX_VIDEO_MEGABYTES, MAX_VIDEO_SECONDS } from '@/utils/mediaLimits';
 
+const PREVIEW_HEIGHT = 232;
+
 const SOURCES = [
   { source: 'library', icon: 'images-outline' },
   { source: 'photoCamera', icon: 'camera-outline' },
@@ -97,16 +99,21 @@ export function MediaChooser({ picker }: { picker: MediaPickerState }): ReactNod
 }
 
 function createStyles({ colors }: Theme) {
-  const frame = { width: '100%', aspectRatio: 1.45, borderRadius: radii.card } as const;
   return StyleSheet.create({
     chooser: { gap: spacing.sm },
-    preview: { ...frame, overflow: 'hidden', backgroundColor: colors.mediaBackground },
+    preview: {
+      height: PREVIEW_HEIGHT,
+      borderRadius: radii.card,
+      overflow: 'hidden',
+      backgroundColor: colors.mediaBackground,
+    },
     prompt: {
-      ...frame,
+      minHeight: PREVIEW_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
+      padding: spacing.lg,
+      borderRadius: radii.card,
       backgroundColor: colors.surface,
     },
     sources: { flexDirection: 'row', gap: spacing.sm },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Row } from '@/components/ui/Row';
@@ -11,6 +11,9 @@ import type { OwnMedia, PublicMedia } from '@/services/generated';
 import { spacing, type Theme } from '@/theme';
 
 import { MediaStatusBadge } from '../MediaStatusBadge';
+
+/** A longer text scrolls, so that many lines or a large font do not cover the picture. */
+const MAX_TEXT_HEIGHT = 160;
 
 export function ViewerCaption({ item }: { item: PublicMedia | OwnMedia }): ReactNode {
   const { t } = useTranslation();
@@ -29,12 +32,18 @@ export function ViewerCaption({ item }: { item: PublicMedia | OwnMedia }): React
         </Text>
         {item.status !== 'approved' && <MediaStatusBadge status={item.status} />}
       </Row>
-      {item.caption ? <Text color="onMedia">{item.caption}</Text> : null}
-      {rejectReason ? (
-        <Text variant="caption" color="onMedia" style={styles.secondary}>
-          {t('media.rejectReason', { reason: rejectReason })}
-        </Text>
-      ) : null}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.texts}
+        contentContainerStyle={styles.textsContent}
+      >
+        {item.caption ? <Text color="onMedia">{item.caption}</Text> : null}
+        {rejectReason ? (
+          <Text variant="caption" color="onMedia" style={styles.secondary}>
+            {t('media.rejectReason', { reason: rejectReason })}
+          </Text>
+        ) : null}
+      </ScrollView>
     </View>
   );
 }
@@ -46,8 +55,10 @@ function createStyles({ colors }: Theme) {
       paddingHorizontal: spacing.gutter,
       paddingTop: spacing.md,
       backgroundColor: colors.mediaScrim,
-      pointerEvents: 'none',
+      pointerEvents: 'box-none',
     },
+    texts: { flexGrow: 0, maxHeight: MAX_TEXT_HEIGHT },
+    textsContent: { gap: spacing.xs },
     author: { flexShrink: 1 },
     secondary: { opacity: 0.8 },
   });
