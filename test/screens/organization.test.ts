@@ -1,11 +1,18 @@
-import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { completeSignIn, enterText, press, signInAfterRejection } from '@test/actions';
+import {
+  completeSignIn,
+  dismissSheet,
+  enterText,
+  press,
+  pressWithoutAwaiting,
+  signInAfterRejection,
+} from '@test/actions';
 import { acceptSignIn, buildSession } from '@test/factories/account';
 import { buildOrganizationDetail } from '@test/factories/organizations';
 import { buildReview } from '@test/factories/reviews';
+import { holdResponse } from '@test/heldResponse';
 import { setUpMemoryServer } from '@test/memoryServer';
 import { renderApp } from '@test/renderApp';
 
@@ -213,12 +220,26 @@ describe('writing a review', () => {
 
   test('the text survives a closed sheet', async () => {
     await typeReview();
-    await act(async () => screen.UNSAFE_getByType(BottomSheetModal).props.onDismiss());
+    await dismissSheet();
     expect(screen.queryByLabelText('Текст отзыва')).toBeNull();
 
     await press('Отзыв');
 
     expect(screen.getByDisplayValue('Быстро обслужили')).toBeOnTheScreen();
+  });
+
+  test('text typed in the reopened sheet survives the end of a slow save', async () => {
+    server.setReply('POST /reviews', buildReview());
+    const { httpClient } = await typeReview();
+    const deliverResponse = holdResponse(httpClient, 'POST /reviews');
+    await pressWithoutAwaiting('Сохранить отзыв');
+    await dismissSheet();
+    await press('Отзыв');
+    await enterText('Текст отзыва', 'Быстро и вежливо');
+
+    await deliverResponse();
+
+    expect(screen.getByDisplayValue('Быстро и вежливо')).toBeOnTheScreen();
   });
 
   test('the text survives a restart', async () => {

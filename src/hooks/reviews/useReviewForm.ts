@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { type ReviewItem, useSaveReviewMutation } from '@/services/generated';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/store/hooks';
 import {
   type ReviewDraft,
   reviewDraftChanged,
@@ -37,6 +37,7 @@ export function useReviewForm(
 ): ReviewFormState {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const runWrite = useWrite();
   const [saveReview, { isLoading }] = useSaveReviewMutation();
   const draft = useAppSelector((state) => selectReviewDraft(state, organizationId));
@@ -75,7 +76,9 @@ export function useReviewForm(
         return fields?.text !== undefined;
       },
     });
-    if (!result.ok) return;
+    // The user may have reopened the sheet and typed more during the request.
+    const hasNewerDraft = selectReviewDraft(store.getState(), organizationId) !== draft;
+    if (!result.ok || hasNewerDraft) return;
     onSaved();
     discardDraft();
   }
