@@ -1,5 +1,6 @@
+import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import type { VideoAdapter, VideoPlayerProps } from '../video';
 
@@ -9,16 +10,13 @@ function Player({ uri, autoPlay, onError, ...viewProps }: VideoPlayerProps): Rea
   const player = useVideoPlayer(initialUri, (createdPlayer) => {
     if (autoPlay) createdPlayer.play();
   });
-
-  const reportError = useEffectEvent(() => onError?.());
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'error') onError?.();
+  });
+  // Loading starts during the render, so it can fail before the listener is added.
   useEffect(() => {
-    // Loading starts during the render, so it can fail before the listener is added.
-    if (player.status === 'error') reportError();
-    const subscription = player.addListener('statusChange', ({ status }) => {
-      if (status === 'error') reportError();
-    });
-    return () => subscription.remove();
-  }, [player]);
+    if (player.status === 'error') onError?.();
+  }, [player, onError]);
 
   // Android's default SurfaceView ignores the transforms and clipping of a pager.
   return <VideoView {...viewProps} player={player} nativeControls surfaceType="textureView" />;
