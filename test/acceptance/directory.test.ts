@@ -104,6 +104,7 @@ test('a dictated phrase with a typo shows the corrected results', async () => {
   await press('Голосовой поиск');
 
   await act(async () => device.speech.session.sendTranscript('аптнка'));
+  await act(async () => device.speech.session.end());
 
   expect(await screen.findByText('Показаны результаты по запросу «аптека»')).toBeOnTheScreen();
 });

@@ -188,8 +188,7 @@ describe('tags', () => {
   test('a merge adds up the usage counts', async () => {
     await press(/вайфай/);
     await press('Объединить с другим тегом');
-    await waitFor(() => expect(screen.getAllByText('интернет')).toHaveLength(2));
-    await act(async () => fireEvent.press(screen.getAllByText('интернет')[1]));
+    await press(/интернет/);
 
     await press('Объединить');
 

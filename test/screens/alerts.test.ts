@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Switch } from 'react-native';
 
 import { createFakeDevice } from '@dev/device';
 import { completeSignIn, enterText, press, signInAfterRejection } from '@test/actions';
@@ -151,6 +152,7 @@ describe('my alerts', () => {
   describe('a switch that meets a 401', () => {
     const UPDATE = 'PUT /alerts/alert-1';
     const findToggle = () => screen.findByLabelText('USD/KZT, От 1% за час');
+    const isSwitchedOn = () => screen.UNSAFE_getByType(Switch).props.value;
 
     beforeEach(async () => {
       server.setRows('/me/alerts', [buildAlert()]);
@@ -167,7 +169,7 @@ describe('my alerts', () => {
       await switchOffAndSignIn();
 
       expect((await server.waitForRequest(UPDATE, 2)).body.enabled).toBe(false);
-      expect(await findToggle()).not.toBeChecked();
+      expect(isSwitchedOn()).toBe(false);
     });
 
     test('it is not sent for another account', async () => {
@@ -176,7 +178,8 @@ describe('my alerts', () => {
 
       await switchOffAndSignIn();
 
-      await waitFor(async () => expect(await findToggle()).toBeChecked());
+      await findToggle();
+      await waitFor(() => expect(isSwitchedOn()).toBe(true));
       expect(server.getRequests(UPDATE)).toHaveLength(1);
     });
   });

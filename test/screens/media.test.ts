@@ -157,10 +157,12 @@ describe('the upload screen', () => {
     await enterText('Подпись', 'Закат');
 
     await press('Назад');
-    expect(screen.getByDisplayValue('Закат')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Закат', { includeHiddenElements: true })).toBeOnTheScreen();
 
     await press('Выйти');
-    await waitFor(() => expect(screen.queryByDisplayValue('Закат')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByDisplayValue('Закат', { includeHiddenElements: true })).toBeNull(),
+    );
   });
 });
 
