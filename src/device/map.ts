@@ -27,7 +27,6 @@ export interface MarkerProps {
   /** Drawn centred on `position`, and again when its props change. They must be plain JSON. */
   children: ReactElement;
   position: Coordinates;
-  /** A phone's screen reader does not receive it; see the native adapter. */
   label: string;
   /** Draws the marker above the others. */
   isRaised?: boolean;

@@ -1,5 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Platform, Text } from 'react-native';
+import { act, render, renderAsync, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, Text } from 'react-native';
 
 import { map } from './map';
 
@@ -13,6 +13,7 @@ jest.mock('react-native-maps', () => ({
 const REGION = { lat: 51.1, lng: 71.4, latDelta: 0.1, lngDelta: 0.2 };
 const COORDINATE = { latitude: 51.2, longitude: 71.5 };
 
+beforeEach(() => AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false));
 afterEach(() => jest.useRealTimers());
 
 function buildMarker(text) {
@@ -30,9 +31,9 @@ function renderMarker(text) {
   return redraw;
 }
 
-test('a press on a marker is not also a press on the map', () => {
+test('a press on a marker is not also a press on the map', async () => {
   const onPress = jest.fn();
-  render(<map.MapView initialRegion={REGION} isDark={false} onPress={onPress} />);
+  await renderAsync(<map.MapView initialRegion={REGION} isDark={false} onPress={onPress} />);
 
   screen.root.props.onPress({ nativeEvent: { action: 'marker-press', coordinate: COORDINATE } });
   screen.root.props.onPress({ nativeEvent: { coordinate: COORDINATE } });
@@ -40,17 +41,17 @@ test('a press on a marker is not also a press on the map', () => {
   expect(onPress.mock.calls).toEqual([[{ lat: 51.2, lng: 71.5 }]]);
 });
 
-test('a region survives the conversion to the library and back', () => {
+test('a region survives the conversion to the library and back', async () => {
   const onRegionChange = jest.fn();
-  render(<map.MapView initialRegion={REGION} isDark onRegionChange={onRegionChange} />);
+  await renderAsync(<map.MapView initialRegion={REGION} isDark onRegionChange={onRegionChange} />);
 
   screen.root.props.onRegionChangeComplete(screen.root.props.initialRegion);
 
   expect(onRegionChange).toHaveBeenCalledWith(REGION);
 });
 
-test('the padding is set only after the map is ready', () => {
-  render(<map.MapView initialRegion={REGION} isDark bottomInset={20} />);
+test('the padding is set only after the map is ready', async () => {
+  await renderAsync(<map.MapView initialRegion={REGION} isDark bottomInset={20} />);
   expect(screen.root.props.mapPadding).toBeUndefined();
 
   act(() => screen.root.props.onMapReady());
@@ -86,4 +87,19 @@ test('a marker is tracked only until its new content is drawn', () => {
   screen.rerender(buildMarker('2'));
 
   expect(screen.root.props.tracksViewChanges).toBe(true);
+});
+
+test.each([
+  [true, 'Шипа'],
+  [false, undefined],
+])('with a screen reader %s, the title of a marker is %s', async (isEnabled, expectedTitle) => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(isEnabled);
+
+  await renderAsync(
+    <map.MapView initialRegion={REGION} isDark>
+      {buildMarker('1')}
+    </map.MapView>,
+  );
+
+  expect(screen.root.findByType('GoogleMarker').props.title).toBe(expectedTitle);
 });

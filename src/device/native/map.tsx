@@ -1,4 +1,12 @@
-import { Fragment, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import GoogleMapView, {
   Marker as GoogleMarker,
@@ -13,9 +21,13 @@ import type { Coordinates, Region } from '@/utils/region';
 
 import type { MapAdapter, MapViewProps, MarkerProps } from '../map';
 
+import { useScreenReader } from './useScreenReader';
+
 const CAMERA_ANIMATION_MS = 350;
 const MARKER_DRAW_MS = 250;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+const ScreenReaderContext = createContext(false);
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
   return { latitude: lat, longitude: lng };
@@ -41,6 +53,7 @@ function MapView({
   children,
 }: MapViewProps): ReactNode {
   const googleMap = useRef<GoogleMapView>(null);
+  const hasScreenReader = useScreenReader();
   const [isReady, setIsReady] = useState(false);
   useImperativeHandle(ref, () => ({
     moveTo: (region) =>
@@ -80,7 +93,9 @@ function MapView({
       }
     >
       {/* A marker is a bitmap, so a new theme needs new markers. */}
-      <Fragment key={String(isDark)}>{children}</Fragment>
+      <ScreenReaderContext key={String(isDark)} value={hasScreenReader}>
+        {children}
+      </ScreenReaderContext>
     </GoogleMapView>
   );
 }
@@ -93,6 +108,7 @@ function Marker({
   onDragEnd,
   children,
 }: MarkerProps): ReactNode {
+  const hasScreenReader = use(ScreenReaderContext);
   const googleMarker = useRef<MapMarker>(null);
   // A tracked marker is rasterized on every frame, so tracking stops once its content is drawn.
   const contentKey = JSON.stringify(children.props);
@@ -111,10 +127,9 @@ function Marker({
       ref={googleMarker}
       coordinate={toLatLng(position)}
       anchor={CENTER_ANCHOR}
-      // These stop at the wrapper view. Of a marker's texts only `title` and `description` reach
-      // Google's marker, and either makes each press open an info window over the map.
-      accessibilityRole="button"
-      accessibilityLabel={label}
+      // `accessibilityLabel` does not reach Google's marker. A title does, but a press then also
+      // shows it in a bubble.
+      title={hasScreenReader ? label : undefined}
       zIndex={isRaised ? 1 : 0}
       tracksViewChanges={drawnKey !== contentKey}
       draggable={onDragEnd !== undefined}
