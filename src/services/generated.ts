@@ -92,7 +92,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg.accountUpdate,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ["account", "media", "reviews"],
       }),
       getAccountSummary: build.query<
         GetAccountSummaryResponse,

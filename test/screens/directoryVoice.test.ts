@@ -12,7 +12,9 @@ test('partial results fill the field while it listens', async () => {
 
   await act(async () => device.speech.session.sendTranscript('апте'));
 
-  expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('апте');
+  expect(screen.getByLabelText(SEARCH_LABEL, { includeHiddenElements: true })).toHaveDisplayValue(
+    'апте',
+  );
 });
 
 test('"Done" stops listening', async () => {

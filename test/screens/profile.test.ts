@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { uploadQueued } from '@/store/uploadQueue';
 import {
@@ -109,6 +110,22 @@ describe('the menu', () => {
 
     await screen.findByText('Попробуйте ещё раз чуть позже.');
     expect(screen.getByDisplayValue('Дана')).toBeOnTheScreen();
+  });
+
+  test('a change of name reloads a list of reviews that was already loaded', async () => {
+    server.setReply('PATCH /me', { ...session.user, displayName: 'Дана' });
+    await renderApp({ url: '/profile', session });
+    await press('Мои отзывы');
+    await screen.findByText('Мой отзыв');
+    await act(async () => router.back());
+    server.setRows('/me/reviews', [buildReview({ userId: 'user-1', text: 'После смены имени' })]);
+
+    await press('Изменить имя');
+    await enterText('Имя', 'Дана');
+    await press('Сохранить');
+    await press('Мои отзывы');
+
+    expect(await screen.findByText('После смены имени')).toBeOnTheScreen();
   });
 
   test("the about screen writes to the server's contact address", async () => {

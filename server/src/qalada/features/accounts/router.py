@@ -19,7 +19,7 @@ async def get_account_summary(user: CurrentUser, runtime: CurrentRuntime) -> Acc
         return await summary.get_summary(connection, user.id)
 
 
-@router.patch("")
+@router.patch("", tags=["media", "reviews"])
 async def update_account(
     body: AccountUpdate, user: CurrentUser, runtime: CurrentRuntime
 ) -> Account:
