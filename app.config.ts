@@ -33,7 +33,7 @@ const config: ExpoConfig = {
   name: 'Qalada',
   slug: 'qalada',
   scheme: 'qalada',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
