@@ -8,8 +8,8 @@ from qalada.features.search import service
 from qalada.features.search.schemas import PinPage, PinQuery, SearchPage, SearchQuery
 from qalada.runtime import CurrentRuntime
 
-# The rows of 5,000 pins take about 6 MB, and building more such responses at once is no faster.
-UNCLUSTERED_REQUEST_SLOTS = asyncio.Semaphore(2)
+# The rows of 5,000 pins take about 6 MB, and building two such responses at once is no faster.
+UNCLUSTERED_REQUEST_LOCK = asyncio.Lock()
 
 router = APIRouter(prefix="/organizations", tags=["organizations"])
 
@@ -24,6 +24,6 @@ async def search_organizations(
 
 @router.get("/pins")
 async def list_pins(query: Annotated[PinQuery, Query()], runtime: CurrentRuntime) -> PinPage:
-    slot = UNCLUSTERED_REQUEST_SLOTS if query.zoom is None else nullcontext()
-    async with slot, runtime.database.connect() as connection:
+    lock = UNCLUSTERED_REQUEST_LOCK if query.zoom is None else nullcontext()
+    async with lock, runtime.database.connect() as connection:
         return await service.list_pins(connection, runtime, query)

@@ -11,10 +11,13 @@ CREATE_LIST_SEARCH_KEYS = """
 CREATE FUNCTION list_search_keys(search_vector tsvector) RETURNS tsvector
 IMMUTABLE STRICT PARALLEL SAFE COST 10000
 RETURN array_to_tsvector(ARRAY(
-    SELECT weight || left(lexeme || '.', key_length)
-    FROM unnest(search_vector),
-        unnest(weights) AS weight,
-        generate_series(1, least(char_length(lexeme) + 1, 16)) AS key_length
+    SELECT weight || left(key, generate_series(
+        -- A stem starts with an underscore, and never matches by prefix.
+        CASE WHEN starts_with(key, '_') THEN char_length(key) ELSE 1 END, char_length(key)
+    ))
+    FROM (
+        SELECT unnest(weights) AS weight, left(lexeme || '.', 16) AS key FROM unnest(search_vector)
+    ) AS whole_keys
 ))
 """
 CREATE_LIST_OPEN_HOURS = """
@@ -49,8 +52,6 @@ def upgrade() -> None:
         postgresql_include=["rating", "id", "mercator_y"],
         postgresql_where=sa.text("NOT is_archived"),
     )
-    # An index on an expression has statistics of its own.
-    op.execute("ANALYZE organizations")
 
 
 def create_search_index(name: str, condition: sa.TextClause | None = None) -> None:
@@ -67,3 +68,6 @@ def create_search_index(name: str, condition: sa.TextClause | None = None) -> No
         postgresql_with={"gin_pending_list_limit": "256"},
         postgresql_where=condition,
     )
+    # No plan depends on statistics of the two expressions, and they would add seconds to ANALYZE.
+    for column_number in (1, 2):
+        op.execute(f"ALTER INDEX {name} ALTER COLUMN {column_number} SET STATISTICS 0")
