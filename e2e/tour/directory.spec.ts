@@ -78,6 +78,18 @@ defineScene('directory-map', async (app) => {
     .waitFor();
 });
 
+defineScene('directory-map-truncated', async (app) => {
+  const clusters = [7, 48, 312, 1250, 96, 640].map((count, index) => ({
+    lat: 51.105 + 0.022 * Math.floor(index / 2),
+    lng: 71.41 + 0.04 * (index % 2),
+    count,
+  }));
+  await app.overrideResponse(/^\/organizations\/pins$/, { items: [], clusters, truncated: true });
+  await app.open('/directory');
+  await app.press('Карта');
+  await app.waitForText('1250+');
+});
+
 defineScene('directory-map-preview', async (app) => {
   await searchPharmacies(app);
   await app.press('Карта');
